@@ -1,0 +1,8 @@
+import { copyBrowserAssets } from './copyBrowserAssets';
+
+/** Builds every git-ignored asset that is derived from an npm package. */
+async function buildAssets(): Promise<void> {
+  await copyBrowserAssets();
+}
+
+void buildAssets();
