@@ -1,0 +1,7 @@
+import { writeFile } from 'node:fs/promises';
+import { buildOpenApiDocument } from '../routes/index.js';
+
+await writeFile(
+  new URL('../../openapi.json', import.meta.url),
+  `${JSON.stringify(buildOpenApiDocument(), null, 2)}\n`,
+);

@@ -1,0 +1,44 @@
+import { z } from '@hono/zod-openapi';
+
+/** Every error code of the API, with its HTTP status. */
+export const ERROR_STATUSES = {
+  invalid_request: 400,
+  invalid_code: 400,
+  unauthorized: 401,
+  not_found: 404,
+  payload_too_large: 413,
+  rate_limited: 429,
+  internal_error: 500,
+  mail_failed: 502,
+  service_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export const errorSchema = z
+  .object({
+    error: z.object({
+      code: z.enum(Object.keys(ERROR_STATUSES)).openapi('ErrorCode'),
+      message: z.string().describe('For developers. Clients choose their text by code.'),
+      requestId: z.string(),
+    }),
+  })
+  .openapi('Error');
+
+/** An expected failure. Thrown from a handler or middleware, it becomes the error response. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly headers: Record<string, string> = {},
+  ) {
+    super(message);
+  }
+}
+
+/** Describes a validation failure as `field: message` pairs. */
+export function formatIssues(error: z.ZodError): string {
+  return error.issues
+    .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
+    .join('; ');
+}
