@@ -1,0 +1,31 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import * as headlessSkia from '@shopify/react-native-skia/lib/commonjs/headless';
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb';
+
+import { createCanvasKitRasterContext } from '@/dev/createCanvasKitRasterContext';
+import type { RasterContext, SkiaApi } from '@/raster/rasterContext';
+
+const FONT_DIRECTORY = path.join(__dirname, '../assets/generated/fonts');
+
+/** Reads a file path, a `file:` URI or a base64 `data:` URI. */
+export async function readNodeBytes(uri: string): Promise<Uint8Array> {
+  const buffer = uri.startsWith('data:')
+    ? Buffer.from(uri.slice(uri.indexOf(',') + 1), 'base64')
+    : await readFile(uri.startsWith('file:') ? fileURLToPath(uri) : uri);
+  return new Uint8Array(buffer);
+}
+
+/** Creates a context with real Skia and the bundled fonts, for Jest and Node scripts. */
+export async function createNodeRasterContext(readBytes = readNodeBytes): Promise<RasterContext> {
+  await LoadSkiaWeb();
+  return createCanvasKitRasterContext({
+    // The headless entry point ships a second copy of the same typings.
+    skia: headlessSkia.getSkiaExports().Skia as unknown as SkiaApi,
+    enums: headlessSkia,
+    readBytes,
+    readFontBytes: (family) => readNodeBytes(path.join(FONT_DIRECTORY, `${family}.ttf`)),
+  });
+}
