@@ -1,0 +1,79 @@
+import { createBinarizer } from './binarize';
+import { createBitmap, sliceBitmap } from './bitmap';
+import { splitLayout, type Section } from './layout/layout';
+import { layOutBlocks } from './layout/layOutBlocks';
+import type { RasterContext } from './rasterContext';
+import { runInRenderScope, type RenderScope } from './renderScope';
+
+import type { MonoBitmap } from '@/types/bitmap';
+import type { StripDocument } from '@/types/strip';
+import {
+  BYTES_PER_ROW,
+  MAX_JOB_ROW_COUNT,
+  STRIP_MARGIN_DOTS,
+  STRIP_WIDTH_DOTS,
+} from '@/utils/stripGeometry';
+
+/** Bounds the pixel buffers of a render, whatever the strip's length. */
+const BAND_ROW_COUNT = 512;
+
+export interface RenderOptions {
+  signal?: AbortSignal;
+  /** Receives the finished fraction of the rows. */
+  onProgress?: (fraction: number) => void;
+}
+
+async function renderSection(
+  scope: RenderScope,
+  section: Section,
+  margin: number,
+  output: MonoBitmap,
+  onProgress: RenderOptions['onProgress'],
+): Promise<void> {
+  if ('bitmap' in section) {
+    output.bytes.set(section.bitmap.bytes, section.top * BYTES_PER_ROW);
+    return;
+  }
+  const binarize = createBinarizer(section.ditherStyle);
+  const sectionEnd = section.top + section.height;
+  for (let startRow = section.top; startRow < sectionEnd; startRow += BAND_ROW_COUNT) {
+    await scope.yieldIfDue();
+    const endRow = Math.min(startRow + BAND_ROW_COUNT, sectionEnd);
+    const surface = scope.createSurface(STRIP_WIDTH_DOTS, endRow - startRow);
+    try {
+      const canvas = surface.getCanvas();
+      canvas.clear(scope.skia.Color('white'));
+      canvas.translate(margin, section.top - startRow);
+      section.paint(canvas);
+      binarize(scope.readGrayPixels(surface), sliceBitmap(output, startRow, endRow).bytes);
+    } finally {
+      surface.dispose();
+    }
+    onProgress?.(endRow / output.rowCount);
+  }
+}
+
+function addVerticalMargins(content: MonoBitmap, margin: number): MonoBitmap {
+  const bitmap = createBitmap(content.rowCount + 2 * margin);
+  bitmap.bytes.set(content.bytes, margin * BYTES_PER_ROW);
+  return bitmap;
+}
+
+/** Renders a document as one bitmap per job: none if it is empty, several beyond 2,000 mm. */
+export function renderStrip(
+  context: RasterContext,
+  { blocks, margin = STRIP_MARGIN_DOTS }: StripDocument,
+  { signal, onProgress }: RenderOptions = {},
+): Promise<MonoBitmap[]> {
+  async function renderJobs(scope: RenderScope): Promise<MonoBitmap[]> {
+    const layout = await layOutBlocks(scope, blocks, STRIP_WIDTH_DOTS - 2 * margin);
+    const content = createBitmap(layout.height);
+    for (const section of layout.sections) {
+      await renderSection(scope, section, margin, content, onProgress);
+    }
+    return splitLayout(layout, MAX_JOB_ROW_COUNT - 2 * margin).map(({ startRow, endRow }) =>
+      addVerticalMargins(sliceBitmap(content, startRow, endRow), margin),
+    );
+  }
+  return runInRenderScope(context, renderJobs, signal);
+}
