@@ -1,10 +1,12 @@
 import { buildFonts } from './buildFonts';
+import { buildStrokeOutlines } from './buildStrokeOutlines';
 import { copyBrowserAssets } from './copyBrowserAssets';
 
 /** Builds every git-ignored asset that is derived from an npm package. */
 async function buildAssets(): Promise<void> {
   await copyBrowserAssets();
   await buildFonts();
+  await buildStrokeOutlines();
 }
 
 void buildAssets();

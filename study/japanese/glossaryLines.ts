@@ -1,0 +1,24 @@
+import type { GlossaryEntry } from './content';
+import { romanizeReading } from './kana';
+
+/** The texts that a screen row or a strip shows for one entry. An absent text is empty. */
+export interface GlossaryLine {
+  /** What was looked up, and in which form. */
+  note: string;
+  term: string;
+  kana: string;
+  romaji: string;
+  meaning: string;
+}
+
+const KANA_ONLY_PATTERN = /^[ぁ-ー。、！？]+$/;
+
+export function formatGlossaryLine(entry: GlossaryEntry, note = ''): GlossaryLine {
+  return {
+    note,
+    term: entry.term,
+    kana: KANA_ONLY_PATTERN.test(entry.term) ? '' : entry.reading,
+    romaji: romanizeReading(entry),
+    meaning: `${entry.zh.join('，')}\n${entry.en.join(', ')}`,
+  };
+}
