@@ -1,0 +1,62 @@
+import type { GlossaryLine } from '@/study/japanese/glossaryLines';
+import type { KanaCell } from '@/study/japanese/kana';
+import type { StripBlock, StripDocument, TableBlock } from '@/types/strip';
+import type { StyledText } from '@/types/styledText';
+
+import {
+  buildHeadingBlocks,
+  buildListBlocks,
+  createSpacer,
+  type StripHeading,
+} from './commonBlocks';
+
+type KanaRows = (KanaCell | null)[][];
+
+function createKanaCell(cell: KanaCell | null): StyledText {
+  if (!cell) return { text: '' };
+  const hasBothScripts = cell.kana.includes(' ');
+  return {
+    text: [
+      { text: `${cell.kana.replace(' ', '')}\n`, font: 'kai', size: hasBothScripts ? 26 : 40 },
+      { text: cell.romaji },
+    ],
+    size: 20,
+    lineHeight: 1.1,
+    align: 'center',
+  };
+}
+
+export function buildKanaTable(rows: KanaRows): TableBlock {
+  return {
+    type: 'table',
+    columnWeights: rows[0].map(() => 1),
+    rows: rows.map((row) => row.map(createKanaCell)),
+    hasBorders: true,
+  };
+}
+
+export function buildKanaStrip(charts: KanaRows[], heading: StripHeading): StripDocument {
+  const tables = charts.flatMap((rows, index) => [
+    createSpacer(index === 0 ? 2 : 16),
+    buildKanaTable(rows),
+  ]);
+  return { blocks: [...buildHeadingBlocks(heading), ...tables] };
+}
+
+function buildLineBlocks({ note, term, kana, romaji, meaning }: GlossaryLine): StripBlock[] {
+  const texts: StyledText[] = [
+    { text: note, size: 20 },
+    { text: term, font: 'kai', size: 32, lineHeight: 1.25 },
+    { text: kana, font: 'kai', size: 22, lineHeight: 1.25 },
+    { text: romaji, size: 20 },
+    { text: meaning, lineHeight: 1.3 },
+  ];
+  return texts.filter(({ text }) => text !== '').map((text) => ({ type: 'text', ...text }));
+}
+
+/** A phrase list, or the words of a translation. */
+export function buildGlossaryStrip(lines: GlossaryLine[], heading: StripHeading): StripDocument {
+  return {
+    blocks: [...buildHeadingBlocks(heading), ...buildListBlocks(lines.map(buildLineBlocks))],
+  };
+}

@@ -1,0 +1,6 @@
+/** Splits `items` into arrays of `chunkSize` items. The last array may be shorter. */
+export function chunkItems<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
