@@ -1,4 +1,5 @@
 import { buildBarcodeDrawing } from '../barcode';
+import { layOutPageBlock } from '../page/layOutPageBlock';
 import type { RenderScope } from '../renderScope';
 import { layOutBanner } from './layOutBanner';
 import { layOutDrawing } from './layOutDrawing';
@@ -47,7 +48,9 @@ async function layOutBlock(scope: RenderScope, block: StripBlock, width: number)
     case 'banner':
       return layOutBanner(scope, block, width);
     case 'image':
-      return layOutImage(scope, block, width);
+      return block.binarizationMode === 'page'
+        ? layOutPageBlock(scope, block, (blocks) => layOutBlocks(scope, blocks, width))
+        : layOutImage(scope, block, width);
     case 'table':
       return layOutTable(scope, block, width);
     case 'barcode':

@@ -5,7 +5,7 @@ import { createLayout, getAlignmentOffset, type Layout, type Painter } from './l
 
 import type { Picture } from '@/types/picture';
 import type { Box } from '@/types/shape';
-import type { ImageBlock } from '@/types/strip';
+import type { PictureBlock } from '@/types/strip';
 
 const FULL_CROP = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -44,12 +44,9 @@ export async function createPicturePainter(
 
 export async function layOutImage(
   scope: RenderScope,
-  block: ImageBlock,
+  block: PictureBlock,
   contentWidth: number,
 ): Promise<Layout> {
-  if (block.binarizationMode === 'page') {
-    throw new Error('binarizationMode "page" has no renderer');
-  }
   const {
     crop = FULL_CROP,
     maxWidth = contentWidth,

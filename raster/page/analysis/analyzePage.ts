@@ -1,0 +1,123 @@
+import {
+  type Bounds,
+  containsCenter,
+  getHeight,
+  getWidth,
+  padBounds,
+  uniteBounds,
+} from '../bounds';
+import type { GrayImage } from '../../grayImage';
+import { buildTextLine } from './buildTextLine';
+import { type Cluster, createCluster } from './cluster';
+import type { Component } from './findComponents';
+import { findFigures, findRuledTables, isFrame } from './findFigures';
+import { findFragments } from './findFragments';
+import { findSegments } from './findSegments';
+import { type Figure, groupParagraphs, type PageElement } from './groupParagraphs';
+import { joinLines } from './joinLines';
+import { measureInk } from './measureInk';
+import { measureLineScript, measurePageScript } from './measureScript';
+import { deskewComponent, measureSkew } from './skew';
+import { splitColumns } from './splitColumns';
+
+/** All bounds are in page coordinates: pixels of `ink` after a rotation by `-skew`. */
+export interface PageAnalysis {
+  ink: GrayImage;
+  inkLevel: number;
+  isDigital: boolean;
+  skew: number;
+  /** The height in pixels of a Chinese character at the body text's font size. */
+  characterSize: number;
+  contentBounds: Bounds;
+  /** In reading order. A blank page has none. */
+  elements: PageElement[];
+}
+
+interface Column {
+  lines: Cluster[];
+  figures: Cluster[];
+}
+
+function isSpeck(line: Cluster, glyphHeight: number): boolean {
+  return (
+    line.components.length < 3 &&
+    line.components.every(
+      (part) => Math.max(getWidth(part), getHeight(part)) < Math.max(5, 0.35 * glyphHeight),
+    )
+  );
+}
+
+function findColumns(components: Component[], glyphHeight: number): Column[] {
+  const tables = findRuledTables(components, glyphHeight).map((bounds) =>
+    createCluster(components.filter((component) => containsCenter(bounds, component))),
+  );
+  const tableParts = new Set(tables.flatMap((table) => table.components));
+  const text = findFragments(
+    components.filter((component) => !tableParts.has(component)),
+    glyphHeight,
+  );
+  const graphics = [...tables, ...text.graphics.map((graphic) => createCluster([graphic]))];
+  const { figures, fragments } = findFigures(graphics, text.fragments, glyphHeight);
+  return splitColumns([...figures, ...fragments], glyphHeight).map((clusters) => ({
+    lines: joinLines(
+      clusters.filter((cluster) => !figures.includes(cluster)),
+      glyphHeight,
+    ).filter((line) => !isSpeck(line, glyphHeight)),
+    figures: clusters.filter((cluster) => figures.includes(cluster)),
+  }));
+}
+
+function createFigure({ components }: Cluster): Figure {
+  // The padding keeps the antialiased edges of strokes.
+  const parts = components.map((component) => padBounds(component, 2));
+  return { type: 'figure', ...uniteBounds(parts), parts };
+}
+
+/** Finds the skew, columns, paragraphs, words and figures of a page. */
+export async function analyzePage(
+  ink: GrayImage,
+  isDigital: boolean,
+  yieldIfDue: () => Promise<void>,
+): Promise<PageAnalysis> {
+  const { inkLevel, threshold, glyphHeight, ...measurement } = measureInk(ink, isDigital);
+  await yieldIfDue();
+
+  const skew = measureSkew(measurement.components, glyphHeight);
+  const components = measurement.components.map((component) => deskewComponent(component, skew));
+  const frames = components.filter((component) =>
+    isFrame(component, components, glyphHeight, skew),
+  );
+  const columns = findColumns(
+    components.filter((component) => !frames.includes(component)),
+    glyphHeight,
+  );
+  await yieldIfDue();
+
+  const columnSegments = columns.map(({ lines }) =>
+    lines.map((line) => findSegments(line, { ink, threshold, skew }, glyphHeight)),
+  );
+  await yieldIfDue();
+
+  const script = measurePageScript(columnSegments.flat(2), glyphHeight);
+  const elements = columns.flatMap(({ figures }, columnIndex) => {
+    const lines = columnSegments[columnIndex].map((segments) =>
+      buildTextLine(
+        segments,
+        measureLineScript(segments, glyphHeight, script),
+        script,
+        isDigital && skew === 0,
+      ),
+    );
+    return groupParagraphs(lines, figures.map(createFigure));
+  });
+  const contentBounds = padBounds(uniteBounds([...elements, ...frames]), 2);
+  return {
+    ink,
+    inkLevel,
+    isDigital,
+    skew,
+    characterSize: script.characterSize,
+    contentBounds,
+    elements,
+  };
+}

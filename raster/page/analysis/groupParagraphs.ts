@@ -1,0 +1,104 @@
+import {
+  type Bounds,
+  getCenterX,
+  getCenterY,
+  getVerticalGap,
+  getWidth,
+  splitAtGaps,
+  uniteBounds,
+} from '../bounds';
+import { getQuantile } from '../statistics';
+import type { TextLine } from './buildTextLine';
+
+// Lengths are multiples of the line's character size.
+const MIN_WRAPPED_LINE_WIDTH = 10;
+const MIN_INDENT = 0.8;
+const MIN_TAB_WIDTH = 3;
+
+export interface Paragraph extends Bounds {
+  type: 'paragraph';
+  lines: TextLine[];
+  isCentered: boolean;
+}
+
+/** A drawing, picture or table, which is never split. */
+export interface Figure extends Bounds {
+  type: 'figure';
+  parts: Bounds[];
+}
+
+export type PageElement = Paragraph | Figure;
+
+function hasTab({ words, characterSize }: TextLine): boolean {
+  return words
+    .slice(1)
+    .some((word, index) => word.left - words[index].right > MIN_TAB_WIDTH * characterSize);
+}
+
+/** Tests whether `line` ends only because the first word of `nextLine` did not fit. */
+function isWrapped(line: TextLine, nextLine: TextLine, column: Bounds, figures: Figure[]): boolean {
+  const size = line.characterSize;
+  const figureEdges = figures
+    .filter((figure) => getVerticalGap(figure, line) < 0 && figure.left > line.right)
+    .map((figure) => figure.left - size);
+  const freeWidth = Math.min(column.right, ...figureEdges) - line.right;
+  return (
+    getWidth(line) > MIN_WRAPPED_LINE_WIDTH * size &&
+    freeWidth < getWidth(nextLine.words[0]) + 1.5 * size
+  );
+}
+
+function createParagraph(lines: TextLine[], column: Bounds): Paragraph {
+  const bounds = uniteBounds(lines);
+  const size = lines[0].characterSize;
+  const isCentered =
+    bounds.left - column.left > 2.5 * size &&
+    Math.abs(getCenterX(bounds) - getCenterX(column)) < 1.5 * size;
+  return { type: 'paragraph', ...bounds, lines, isCentered };
+}
+
+/** Groups the lines of one column into paragraphs, and puts each figure after the text beside it. */
+export function groupParagraphs(lines: TextLine[], figures: Figure[]): PageElement[] {
+  const column = uniteBounds(lines);
+  const lineGap = getQuantile(
+    lines.slice(1).map((line, index) => getVerticalGap(lines[index], line)),
+    0.4,
+  );
+  const wrapFlags = lines.map(
+    (line, index) => index + 1 < lines.length && isWrapped(line, lines[index + 1], column, figures),
+  );
+
+  function continuesParagraph(index: number, paragraphLineCount: number): boolean {
+    const line = lines[index];
+    const previous = lines[index - 1];
+    const size = line.characterSize;
+    if (!wrapFlags[index - 1] || hasTab(previous) || hasTab(line)) return false;
+    if (getVerticalGap(previous, line) > Math.min(lineGap + 0.6 * size, 2 * size)) return false;
+    if (Math.abs(Math.log(previous.characterSize / size)) > 0.25) return false;
+    // Only the second line of a paragraph starts further left than the line before it.
+    if (previous.left - line.left > MIN_INDENT * size) return paragraphLineCount === 1;
+    const hasFirstLineIndent =
+      wrapFlags[index] &&
+      line.left - Math.max(previous.left, lines[index + 1].left) > MIN_INDENT * size;
+    return !hasFirstLineIndent;
+  }
+
+  const groups: TextLine[][] = [];
+  lines.forEach((line, index) => {
+    if (index === 0 || !continuesParagraph(index, groups[groups.length - 1].length))
+      groups.push([]);
+    groups[groups.length - 1].push(line);
+  });
+
+  const paragraphRows = groups.map((group) => ({
+    y: group[0].top,
+    elements: [createParagraph(group, column)],
+  }));
+  const figureRows = splitAtGaps(figures, 'y', 0).map((row) => ({
+    y: getCenterY(uniteBounds(row)),
+    elements: splitAtGaps(row, 'x', 0).flat(),
+  }));
+  return [...paragraphRows, ...figureRows]
+    .sort((first, second) => first.y - second.y)
+    .flatMap((row): PageElement[] => row.elements);
+}

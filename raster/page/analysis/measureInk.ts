@@ -1,0 +1,49 @@
+import { getHeight } from '../bounds';
+import type { GrayImage } from '../../grayImage';
+import { getHistogramQuantile } from '../statistics';
+import { type Component, findComponents } from './findComponents';
+
+/** Keeps the noise of a blank page from being amplified into ink. */
+const MIN_INK_LEVEL = 100;
+const MIN_GLYPH_HEIGHT = 5;
+
+export interface InkMeasurement {
+  /** The darkness of a stroke's core. */
+  inkLevel: number;
+  /** The darkness from which a pixel belongs to a component. */
+  threshold: number;
+  /** The typical height of a tall letter or of a Chinese character's main part, in pixels. */
+  glyphHeight: number;
+  /** Without noise specks and the print that shows through from the other side. */
+  components: Component[];
+}
+
+function measureInkLevel({ pixels }: GrayImage): number {
+  const histogram = new Float64Array(256);
+  // Weighting by darkness keeps faint noise from outvoting the strokes.
+  for (let index = 0; index < pixels.length; index += 11) histogram[pixels[index]] += pixels[index];
+  return Math.max(MIN_INK_LEVEL, getHistogramQuantile(histogram, 0.8));
+}
+
+function measureGlyphHeight(components: Component[], imageHeight: number): number {
+  const histogram = new Float64Array(imageHeight + 1);
+  for (const component of components) {
+    const height = getHeight(component);
+    // Weighting by height discounts dots; the limit discounts figures.
+    if (height >= MIN_GLYPH_HEIGHT) histogram[height] += Math.min(height, 60);
+  }
+  return Math.max(MIN_GLYPH_HEIGHT, getHistogramQuantile(histogram, 0.7));
+}
+
+export function measureInk(ink: GrayImage, isDigital: boolean): InkMeasurement {
+  const inkLevel = measureInkLevel(ink);
+  const threshold = Math.max(34, (isDigital ? 0.22 : 0.3) * inkLevel);
+  const minPeakDarkness = isDigital ? threshold : 1.4 * threshold;
+  const candidates = findComponents(ink, threshold).filter(
+    (component) => component.peakDarkness >= minPeakDarkness,
+  );
+  const glyphHeight = measureGlyphHeight(candidates, ink.height);
+  const minPixelCount = isDigital ? 1 : Math.min(12, (glyphHeight / 12) ** 2);
+  const components = candidates.filter((component) => component.pixelCount >= minPixelCount);
+  return { inkLevel, threshold, glyphHeight, components };
+}

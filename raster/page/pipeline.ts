@@ -1,0 +1,75 @@
+import type { RasterContext } from '../rasterContext';
+import { runInRenderScope } from '../renderScope';
+import { analyzePage, type PageAnalysis } from './analysis/analyzePage';
+import { eraseStrokes } from './ink/eraseStrokes';
+import { extractInk, measurePenGains, type PenGains } from './ink/extractInk';
+import { flattenPage } from './ink/flattenPage';
+
+import type { EraserStroke, PageSettings } from '@/types/page';
+import type { CropRect } from '@/types/photo';
+import { memoize } from '@/utils/memoize';
+
+/** The strips with and without red ink are shown side by side. */
+const CACHED_VARIANT_COUNT = 2;
+
+type InkSettings = Pick<PageSettings, 'removeRedInk' | 'removeBlueInk' | 'eraserStrokes'>;
+
+/** A flattened crop, with the cached results of the steps that follow. */
+export interface LoadedPage {
+  penGains: PenGains;
+  analyze: (settings: InkSettings) => Promise<PageAnalysis>;
+}
+
+/** Like `memoize`, for a JSON argument that is compared by value. */
+function memoizeByValue<Key, Value>(
+  compute: (key: Key) => Value,
+  maxEntryCount: number,
+): (key: Key) => Value {
+  const computeFromJson = memoize(
+    (json: string) => compute(JSON.parse(json) as Key),
+    maxEntryCount,
+  );
+  return (key) => computeFromJson(JSON.stringify(key));
+}
+
+/** Renders share these results, so each step has its own scope, which no render can abort. */
+async function createLoadedPage(
+  context: RasterContext,
+  uri: string,
+  crop: CropRect,
+): Promise<LoadedPage> {
+  const page = await runInRenderScope(context, (scope) => flattenPage(scope, uri, crop));
+  const penGains = measurePenGains(page);
+  const getInk = memoizeByValue((gains: PenGains) => extractInk(page, gains), CACHED_VARIANT_COUNT);
+  const getAnalysis = memoizeByValue(
+    ({ gains, eraserStrokes }: { gains: PenGains; eraserStrokes: EraserStroke[] }) =>
+      runInRenderScope(context, async ({ yieldIfDue }) => {
+        const ink = eraseStrokes(getInk(gains), crop, eraserStrokes);
+        await yieldIfDue();
+        return analyzePage(ink, page.isDigital, yieldIfDue);
+      }),
+    CACHED_VARIANT_COUNT,
+  );
+  return {
+    penGains,
+    analyze: ({ removeRedInk, removeBlueInk, eraserStrokes }) =>
+      getAnalysis({
+        gains: { red: removeRedInk ? penGains.red : 0, blue: removeBlueInk ? penGains.blue : 0 },
+        eraserStrokes,
+      }),
+  };
+}
+
+const getPageLoader = memoize(
+  (context: RasterContext) =>
+    memoizeByValue(
+      ({ uri, crop }: { uri: string; crop: CropRect }) => createLoadedPage(context, uri, crop),
+      1,
+    ),
+  1,
+);
+
+/** Only the most recent page is cached, so a long document holds one page's pixels at a time. */
+export function loadPage(context: RasterContext, uri: string, crop: CropRect): Promise<LoadedPage> {
+  return getPageLoader(context)({ uri, crop });
+}
