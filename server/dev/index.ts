@@ -1,4 +1,5 @@
 import { runCommand } from '../src/commands/runCommand.js';
+import { DocumentConverter } from '../src/conversion/DocumentConverter.js';
 import { openDatabase } from '../src/db/database.js';
 import { migrateDatabase } from '../src/db/migrateDatabase.js';
 import { seedDatabase } from '../src/db/seedDatabase.js';
@@ -28,6 +29,7 @@ await runCommand(async () => {
     },
     database,
     mailer,
+    documentConverter: new DocumentConverter(process.env.LIBREOFFICE_PATH || undefined),
     clock: systemClock,
     logger: createLogger('warn'),
   };

@@ -14,6 +14,7 @@ const environmentSchema = z.object({
   CODE_RATE_LIMIT_PER_IP_PER_HOUR: positiveIntegerSchema.default(300),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   DATABASE_POOL_SIZE: positiveIntegerSchema.default(10),
+  LIBREOFFICE_PATH: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });
 
@@ -53,6 +54,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv) {
     searchRateLimitPerMinute: variables.SEARCH_RATE_LIMIT_PER_MINUTE,
     codeRateLimitPerIpPerHour: variables.CODE_RATE_LIMIT_PER_IP_PER_HOUR,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
+    libreOfficePath: variables.LIBREOFFICE_PATH,
     logLevel: variables.LOG_LEVEL,
   };
 }

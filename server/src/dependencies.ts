@@ -1,6 +1,7 @@
 import type { HttpBindings } from '@hono/node-server';
 import type { Logger } from 'pino';
 import type { AppConfig } from './config.js';
+import type { DocumentConverter } from './conversion/DocumentConverter.js';
 import type { Database } from './db/database.js';
 import type { Mailer } from './mailer.js';
 
@@ -15,6 +16,7 @@ export interface AppDependencies {
   config: AppConfig;
   database: Database;
   mailer: Mailer;
+  documentConverter: DocumentConverter;
   clock: Clock;
   logger: Logger;
 }

@@ -7,10 +7,17 @@ export const ERROR_STATUSES = {
   unauthorized: 401,
   not_found: 404,
   payload_too_large: 413,
+  unsupported_document: 415,
+  corrupt_document: 422,
+  encrypted_document: 422,
+  too_many_pages: 422,
   rate_limited: 429,
+  converter_busy: 429,
   internal_error: 500,
   mail_failed: 502,
   service_unavailable: 503,
+  converter_unavailable: 503,
+  conversion_timeout: 504,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -1,6 +1,7 @@
 import { createApp } from './app.js';
 import { runCommand } from './commands/runCommand.js';
 import { loadConfig } from './config.js';
+import { DocumentConverter } from './conversion/DocumentConverter.js';
 import { openDatabase, REQUEST_TIMEOUTS } from './db/database.js';
 import { systemClock, type AppDependencies } from './dependencies.js';
 import { startHttpServer } from './httpServer.js';
@@ -15,6 +16,7 @@ await runCommand(async () => {
     config,
     database: openDatabase(config.databaseUrl, poolConfig),
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+    documentConverter: new DocumentConverter(config.libreOfficePath),
     clock: systemClock,
     logger: createLogger(config.logLevel),
   };

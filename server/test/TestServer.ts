@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { ConsoleMailer } from '../dev/ConsoleMailer.js';
 import { createApp } from '../src/app.js';
 import type { AppConfig } from '../src/config.js';
+import { DocumentConverter } from '../src/conversion/DocumentConverter.js';
 import type { Database } from '../src/db/database.js';
 import type { AppDependencies } from '../src/dependencies.js';
 import { startHttpServer, type HttpServer } from '../src/httpServer.js';
@@ -45,6 +46,7 @@ export class TestServer {
     this.dependencies = {
       database,
       mailer: this.mailer,
+      documentConverter: new DocumentConverter(),
       clock: this.clock,
       logger: createLogger('debug', { write: (line) => this.logLines.push(line) }),
       ...overrides,

@@ -1,6 +1,8 @@
 import { accountRouter } from './account/routes.js';
 import { authRouter } from './auth/routes.js';
+import { documentsRouter } from './documents/routes.js';
 import { healthRouter } from './health/routes.js';
+import { papersRouter } from './papers/routes.js';
 import { questionsRouter } from './questions/routes.js';
 import { createRouter } from './routeHelpers.js';
 
@@ -9,6 +11,8 @@ apiRouter.route('/', healthRouter);
 apiRouter.route('/', authRouter);
 apiRouter.route('/', accountRouter);
 apiRouter.route('/', questionsRouter);
+apiRouter.route('/', papersRouter);
+apiRouter.route('/', documentsRouter);
 
 apiRouter.openAPIRegistry.registerComponent('securitySchemes', 'bearerToken', {
   type: 'http',
