@@ -1,0 +1,38 @@
+const { version } = require('./package.json');
+const { ios: usageTexts } = require('./locales/native/en.json');
+
+const APPLICATION_ID = 'app.slipwise.mobile';
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Slipwise',
+  slug: 'slipwise',
+  scheme: 'slipwise',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/images/icon.png',
+  locales: { en: './locales/native/en.json', 'zh-Hans': './locales/native/zh-Hans.json' },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: '#E8F2DD' },
+  },
+  plugins: [
+    'expo-router',
+    'expo-sqlite',
+    'expo-font',
+    ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/images/printer.png', imageWidth: 184, backgroundColor: '#FFFFFF' }],
+    ['expo-camera', { cameraPermission: usageTexts.NSCameraUsageDescription, microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
+    ['expo-image-picker', { photosPermission: usageTexts.NSPhotoLibraryUsageDescription, microphonePermission: false }],
+    ['react-native-ble-plx', { neverForLocation: true, bluetoothAlwaysPermission: usageTexts.NSBluetoothAlwaysUsageDescription }],
+  ],
+  experiments: { typedRoutes: true },
+};

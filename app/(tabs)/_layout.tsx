@@ -1,0 +1,41 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Icon, { type IconName } from '@/components/ui/Icon';
+import { colors } from '@/components/ui/theme';
+
+const TAB_BAR_HEIGHT = 58;
+
+function createTabOptions(title: string, icon: IconName, focusedIcon: IconName) {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }: { focused: boolean }) => (
+      <Icon name={focused ? focusedIcon : icon} size={26} color={focused ? colors.action : colors.secondaryText} />
+    ),
+  };
+}
+
+export default function TabsLayout() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.actionText,
+        tabBarInactiveTintColor: colors.secondaryText,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, borderColor: colors.border },
+      }}
+    >
+      <Tabs.Screen name="study" options={createTabOptions(t('common.tabs.study'), 'school-outline', 'school')} />
+      <Tabs.Screen name="tools" options={createTabOptions(t('common.tabs.tools'), 'view-grid-outline', 'view-grid')} />
+      <Tabs.Screen name="index" options={createTabOptions(t('common.tabs.mistakes'), 'notebook-edit-outline', 'notebook-edit')} />
+      <Tabs.Screen name="me" options={createTabOptions(t('common.tabs.me'), 'account-circle-outline', 'account-circle')} />
+    </Tabs>
+  );
+}

@@ -1,0 +1,18 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+
+import ToastHost from '@/components/ui/ToastHost';
+
+export { default as ErrorBoundary } from '@/components/CrashScreen';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout() {
+  return (
+    <>
+      <StatusBar style="dark" />
+      <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
+      <ToastHost />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Backdrop from '@/components/ui/Backdrop';
+import ScreenHeader from '@/components/ui/ScreenHeader';
+import { colors, layout, radii, spacing } from '@/components/ui/theme';
+import { navigateBack } from '@/utils/navigation';
+
+interface ScreenProps {
+  title: string;
+  children: ReactNode;
+  isTab?: boolean;
+  /** False when `children` scroll by themselves or fill the screen; they then get no margins. */
+  isScrollable?: boolean;
+  /** The main action, kept above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  headerAction?: ReactNode;
+  onBack?: () => void;
+}
+
+/** The frame of every route: backdrop, header with the printer chip, content and footer. */
+export default function Screen({
+  title,
+  children,
+  isTab = false,
+  isScrollable = true,
+  footer,
+  headerAction,
+  onBack = navigateBack,
+}: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const bottomInset = isTab ? 0 : insets.bottom;
+
+  return (
+    <View style={layout.fill}>
+      <Backdrop />
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <ScreenHeader title={title} onBack={isTab ? undefined : onBack}>
+          {headerAction}
+        </ScreenHeader>
+        <View style={[layout.fill, !footer && { marginBottom: bottomInset }]}>
+          {isScrollable ? (
+            <ScrollView contentContainerStyle={[layout.screenContent, styles.scrollContent]} keyboardShouldPersistTaps="handled">
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </View>
+        {footer && <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+});

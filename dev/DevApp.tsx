@@ -1,0 +1,7 @@
+import AppRoot from '@/components/AppRoot';
+
+import { createDevServices } from './createDevServices';
+
+export default function DevApp() {
+  return <AppRoot createServices={createDevServices} />;
+}

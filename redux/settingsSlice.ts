@@ -1,0 +1,25 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { LanguageSetting } from '@/locales/i18n';
+
+export interface Settings {
+  language: LanguageSetting;
+  /** The user's school grade, 1 to 12; null until they choose one. */
+  grade: number | null;
+}
+
+const initialState: Settings = {
+  language: 'system',
+  grade: null,
+};
+
+const settingsSlice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: {
+    updateSettings: (state, action: PayloadAction<Partial<Settings>>) => ({ ...state, ...action.payload }),
+  },
+});
+
+export const { updateSettings } = settingsSlice.actions;
+export default settingsSlice.reducer;

@@ -1,0 +1,45 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configureStore, createListenerMiddleware, type UnknownAction } from '@reduxjs/toolkit';
+import { REMEMBER_REHYDRATED, RehydrateError, rememberEnhancer, rememberReducer } from 'redux-remember';
+
+import type { AppServices } from '@/services/types';
+import { showErrorToast } from '@/utils/toast';
+
+import { resetAppState } from './actions';
+import type { AppDispatch } from './createAppThunk';
+import { registerListeners } from './listeners';
+import { PERSISTED_SLICES, rootReducer, type RootState } from './rootReducer';
+
+export type AppStore = ReturnType<typeof configureStore<RootState>> & { dispatch: AppDispatch };
+
+function reduceAppState(state: RootState | undefined, action: UnknownAction): RootState {
+  return rootReducer(resetAppState.match(action) ? undefined : state, action);
+}
+
+/** Parses a stored slice; a field that was added after it was stored gets its initial value. */
+function parseStoredSlice(json: string, sliceName: string): object {
+  const initialState = rootReducer(undefined, resetAppState());
+  return { ...initialState[sliceName as keyof RootState], ...(JSON.parse(json) as object) };
+}
+
+/** Creates the store, and resolves once its persisted slices have been read. */
+export function createAppStore(services: AppServices): Promise<AppStore> {
+  return new Promise((resolve, reject) => {
+    const listeners = createListenerMiddleware<RootState, AppDispatch, AppServices>({ extra: services });
+    registerListeners(listeners.startListening);
+    listeners.startListening({ type: REMEMBER_REHYDRATED, effect: () => resolve(store) });
+
+    const persistence = rememberEnhancer(AsyncStorage, PERSISTED_SLICES, {
+      prefix: 'slipwise:',
+      unserialize: parseStoredSlice,
+      errorHandler: (error) => (error instanceof RehydrateError ? reject(error) : showErrorToast(error)),
+    });
+
+    const store = configureStore({
+      reducer: rememberReducer(reduceAppState),
+      middleware: (getDefaultMiddleware) =>
+        getDefaultMiddleware({ thunk: { extraArgument: services } }).prepend(listeners.middleware),
+      enhancers: (getDefaultEnhancers) => getDefaultEnhancers().concat(persistence),
+    });
+  });
+}

@@ -1,0 +1,47 @@
+import type { AppDatabase } from '@/db/database';
+import type { RasterContext } from '@/raster/rasterContext';
+
+/** Files of the app. A `path` is relative to the document directory, which moves on iOS updates. */
+export interface FileStore {
+  getUri: (path: string) => string;
+  /** Reads any local URI: a stored file, a temporary file or one that a picker returned. */
+  readBytes: (uri: string) => Promise<Uint8Array>;
+  /** Creates or replaces the file at `path`, with its parent directories. */
+  writeFile: (path: string, bytes: Uint8Array) => Promise<void>;
+  /** Does nothing when the file does not exist. */
+  deleteFile: (path: string) => Promise<void>;
+  /** Writes to the cache directory, which the system may empty, and returns the file's URI. */
+  writeTemporaryFile: (bytes: Uint8Array, extension: string) => Promise<string>;
+  /** Deletes every stored and temporary file. */
+  deleteAllFiles: () => Promise<void>;
+}
+
+export interface TokenStore {
+  getToken: () => Promise<string | null>;
+  setToken: (token: string) => Promise<void>;
+  deleteToken: () => Promise<void>;
+}
+
+/** Every script also reads Latin letters and digits. */
+export type RecognitionScript = 'chinese' | 'latin' | 'japanese';
+
+export interface TextRecognizer {
+  /** Returns the image's text, one line of print per line; empty when it has none. */
+  recognizeText: (imageUri: string, script: RecognitionScript) => Promise<string>;
+}
+
+export interface SystemService {
+  isOnline: () => Promise<boolean>;
+  openAppSettings: () => Promise<void>;
+  shareImage: (pngUri: string) => Promise<void>;
+}
+
+/** Everything that an entry point hands to the app. */
+export interface AppServices {
+  database: AppDatabase;
+  fileStore: FileStore;
+  rasterContext: RasterContext;
+  system: SystemService;
+  textRecognizer: TextRecognizer;
+  tokenStore: TokenStore;
+}
