@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Backdrop from '@/components/ui/Backdrop';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 import { colors, layout, radii, spacing } from '@/components/ui/theme';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { navigateBack } from '@/utils/navigation';
 
 interface ScreenProps {
@@ -16,6 +17,7 @@ interface ScreenProps {
   /** The main action, kept above the keyboard and the home indicator. */
   footer?: ReactNode;
   headerAction?: ReactNode;
+  /** Replaces leaving the route, for the header's button and for Android's Back. */
   onBack?: () => void;
 }
 
@@ -27,16 +29,17 @@ export default function Screen({
   isScrollable = true,
   footer,
   headerAction,
-  onBack = navigateBack,
+  onBack,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
+  useHardwareBack(onBack);
 
   return (
     <View style={layout.fill}>
       <Backdrop />
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <ScreenHeader title={title} onBack={isTab ? undefined : onBack}>
+        <ScreenHeader title={title} onBack={isTab ? undefined : (onBack ?? navigateBack)}>
           {headerAction}
         </ScreenHeader>
         <View style={[layout.fill, !footer && { marginBottom: bottomInset }]}>

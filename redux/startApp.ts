@@ -1,9 +1,12 @@
 import type { AppServices } from '@/services/types';
 
+import { selectIsSignedIn } from './accountSlice';
 import { createAppStore, type AppStore } from './store';
 
 /** Creates the store and does the work that must precede the first screen. */
 export async function startApp(services: AppServices): Promise<AppStore> {
   const store = await createAppStore(services);
+  // The iOS keychain outlives an uninstall.
+  if (!selectIsSignedIn(store.getState())) await services.tokenStore.deleteToken();
   return store;
 }

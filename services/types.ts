@@ -1,3 +1,4 @@
+import type { BankApi } from '@/api/bankApi';
 import type { AppDatabase } from '@/db/database';
 import type { RasterContext } from '@/raster/rasterContext';
 
@@ -38,9 +39,10 @@ export interface SystemService {
 
 /** Everything that an entry point hands to the app. */
 export interface AppServices {
+  bankApi: BankApi;
   database: AppDatabase;
   fileStore: FileStore;
-  rasterContext: RasterContext;
+  raster: RasterContext;
   system: SystemService;
   textRecognizer: TextRecognizer;
   tokenStore: TokenStore;

@@ -1,0 +1,17 @@
+export default {
+  email: '邮箱',
+  emailTitle: '用邮箱登录',
+  emailMessage: '我们会发送六位验证码，无需密码。',
+  invalidEmail: '请输入正确的邮箱地址，如 name@example.com。',
+  privacy: '登录后可以搜题、查看试卷。照片和学习记录只保存在这部手机上。',
+  sendCode: '发送验证码',
+  code: '六位验证码',
+  codeTitle: '请查收邮件',
+  codeMessage: '验证码已发送至 {{email}}，10 分钟内有效。',
+  pasteCode: '粘贴',
+  resend: '重新发送',
+  resendIn: '{{seconds}} 秒后可重发',
+  codeResent: '新的验证码已发送',
+  verify: '继续',
+  signedIn: '登录成功',
+};

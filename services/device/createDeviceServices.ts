@@ -1,0 +1,21 @@
+import { createBankApi } from '@/api/bankApi';
+import { openDatabase } from '@/db/openDatabase';
+
+import type { AppServices } from '../types';
+import { createDeviceRasterContext } from './createDeviceRasterContext';
+import { deviceFileStore } from './deviceFileStore';
+import { deviceSystem } from './deviceSystem';
+import { mlKitTextRecognizer } from './mlKitTextRecognizer';
+import { secureTokenStore } from './secureTokenStore';
+
+export async function createDeviceServices(apiUrl: string): Promise<AppServices> {
+  return {
+    bankApi: createBankApi(apiUrl, secureTokenStore.getToken),
+    database: await openDatabase(),
+    fileStore: deviceFileStore,
+    raster: createDeviceRasterContext(deviceFileStore.readBytes),
+    system: deviceSystem,
+    textRecognizer: mlKitTextRecognizer,
+    tokenStore: secureTokenStore,
+  };
+}

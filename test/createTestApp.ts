@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { signIn } from '@/redux/accountSlice';
+import { startApp } from '@/redux/startApp';
+import type { AppServices } from '@/services/types';
+
+import { createMemoryTokenStore } from './createMemoryTokenStore';
+import { createTestDatabase } from './createTestDatabase';
+import { FAKE_SIGN_IN_CODE, FakeBankApi } from './FakeBankApi';
+import { MemoryFileStore } from './MemoryFileStore';
+import { createNodeRasterContext } from './nodeRasterContext';
+
+/** Creates real SQLite and Skia, and an in-memory fake of every other service. */
+export async function createTestServices() {
+  const fileStore = new MemoryFileStore();
+  return {
+    bankApi: new FakeBankApi(),
+    database: await createTestDatabase(),
+    fileStore,
+    raster: await createNodeRasterContext(fileStore.readBytes),
+    system: {
+      isOnline: jest.fn(() => Promise.resolve(true)),
+      openAppSettings: jest.fn(() => Promise.resolve()),
+      shareImage: jest.fn(() => Promise.resolve()),
+    },
+    textRecognizer: { recognizeText: jest.fn(() => Promise.resolve('')) },
+    tokenStore: createMemoryTokenStore(),
+  } satisfies AppServices;
+}
+
+export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
+
+/** Starts a fresh install. Call `startApp(services)` again to simulate a restart. */
+export async function createTestApp({ isSignedIn = false } = {}) {
+  await AsyncStorage.clear();
+  const services = await createTestServices();
+  const store = await startApp(services);
+  if (isSignedIn) await store.dispatch(signIn({ email: 'student@example.com', code: FAKE_SIGN_IN_CODE })).unwrap();
+  return { services, store };
+}
