@@ -21,7 +21,10 @@ module.exports = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: '#E8F2DD' },
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      backgroundColor: '#E8F2DD',
+    },
   },
   plugins: [
     'expo-router',
@@ -29,10 +32,30 @@ module.exports = {
     'expo-font',
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-splash-screen', { image: './assets/images/printer.png', imageWidth: 184, backgroundColor: '#FFFFFF' }],
-    ['expo-camera', { cameraPermission: usageTexts.NSCameraUsageDescription, microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
-    ['expo-image-picker', { photosPermission: usageTexts.NSPhotoLibraryUsageDescription, microphonePermission: false }],
-    ['react-native-ble-plx', { neverForLocation: true, bluetoothAlwaysPermission: usageTexts.NSBluetoothAlwaysUsageDescription }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/printer.png', imageWidth: 184, backgroundColor: '#FFFFFF' },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: usageTexts.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      { photosPermission: usageTexts.NSPhotoLibraryUsageDescription, microphonePermission: false },
+    ],
+    [
+      'react-native-ble-plx',
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission: usageTexts.NSBluetoothAlwaysUsageDescription,
+      },
+    ],
   ],
   experiments: { typedRoutes: true },
 };

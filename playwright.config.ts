@@ -1,6 +1,12 @@
 import { defineConfig } from '@playwright/test';
 
-import { API_PORT, API_URL, APP_PORT, findChromium, getDatabaseUrl } from './e2e/support/environment';
+import {
+  API_PORT,
+  API_URL,
+  APP_PORT,
+  findChromium,
+  getDatabaseUrl,
+} from './e2e/support/environment';
 
 const APP_URL = `http://127.0.0.1:${APP_PORT}`;
 
@@ -17,7 +23,7 @@ export default defineConfig({
     baseURL: APP_URL,
     locale: 'en-US',
     viewport: { width: 390, height: 844 },
-    actionTimeout: 45_000,
+    actionTimeout: 30_000,
     launchOptions: {
       executablePath: findChromium(),
       args: ['--use-fake-device-for-media-stream', '--disable-quic'],

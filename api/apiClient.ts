@@ -13,7 +13,8 @@ export type SendRequest = <Body>(config: AxiosRequestConfig) => Promise<Body>;
 /** Returns the code of an API error body. A proxy's HTML error page has none. */
 function parseErrorCode(body: unknown): string | undefined {
   try {
-    const json: unknown = body instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(body)) : body;
+    const json: unknown =
+      body instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(body)) : body;
     return errorBodySchema.parse(json).error.code;
   } catch {
     return undefined;
@@ -32,8 +33,15 @@ function classifyError(error: unknown): ErrorCode {
   return error.response.status >= 500 ? 'server_error' : 'unknown';
 }
 
-export function createApiClient(apiUrl: string, getToken: () => Promise<string | null>): SendRequest {
-  const client = axios.create({ baseURL: apiUrl, timeout: DEFAULT_TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
+export function createApiClient(
+  apiUrl: string,
+  getToken: () => Promise<string | null>,
+): SendRequest {
+  const client = axios.create({
+    baseURL: apiUrl,
+    timeout: DEFAULT_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+  });
 
   return async function sendRequest<Body>(config: AxiosRequestConfig) {
     // A URL taken from a response can name another host, which must not receive the token.
@@ -45,7 +53,10 @@ export function createApiClient(apiUrl: string, getToken: () => Promise<string |
     try {
       return (await client.request<Body>({ ...config, headers })).data;
     } catch (error) {
-      throw new AppError(classifyError(error), `Request to ${String(config.url)} failed: ${String(error)}`);
+      throw new AppError(
+        classifyError(error),
+        `Request to ${String(config.url)} failed: ${String(error)}`,
+      );
     }
   };
 }

@@ -24,13 +24,15 @@ export function createBankApi(apiUrl: string, getToken: () => Promise<string | n
   const sendRequest = createApiClient(apiUrl, getToken);
   return {
     requestCode: (email) => sendRequest({ method: 'POST', url: '/auth/code', data: { email } }),
-    verifyCode: (email, code) => sendRequest({ method: 'POST', url: '/auth/verify', data: { email, code } }),
+    verifyCode: (email, code) =>
+      sendRequest({ method: 'POST', url: '/auth/verify', data: { email, code } }),
     signOut: () => sendRequest({ method: 'POST', url: '/auth/sign-out' }),
     deleteAccount: () => sendRequest({ method: 'DELETE', url: '/account' }),
     searchQuestions(query, signal) {
       const q = Array.from(query.q).slice(0, MAX_QUERY_LENGTH).join('');
       return sendRequest({ url: '/questions/search', params: { ...query, q }, signal });
     },
-    downloadFile: async (url) => new Uint8Array(await sendRequest<ArrayBuffer>({ url, responseType: 'arraybuffer' })),
+    downloadFile: async (url) =>
+      new Uint8Array(await sendRequest<ArrayBuffer>({ url, responseType: 'arraybuffer' })),
   };
 }

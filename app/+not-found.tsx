@@ -9,7 +9,12 @@ export default function NotFoundRoute() {
   const { t } = useTranslation();
   return (
     <Screen title={t('common.appName')}>
-      <EmptyState icon="link-off" tone="amber" title={t('common.notFound.title')} message={t('common.notFound.message')}>
+      <EmptyState
+        icon="link-off"
+        tone="amber"
+        title={t('common.notFound.title')}
+        message={t('common.notFound.message')}
+      >
         <Button label={t('common.notFound.action')} onPress={() => router.dismissTo('/')} />
       </EmptyState>
     </Screen>

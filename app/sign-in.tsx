@@ -14,5 +14,13 @@ export default function SignInRoute() {
   }
 
   if (step === 'email') return <EmailStep initialEmail={email} onSubmit={handleEmailSubmit} />;
-  return <CodeStep email={email} resendDelaySeconds={resendDelaySeconds} onResend={() => requestCode(email)} onCodeUsed={clearRequest} onBack={() => setStep('email')} />;
+  return (
+    <CodeStep
+      email={email}
+      resendDelaySeconds={resendDelaySeconds}
+      onResend={() => requestCode(email)}
+      onCodeUsed={clearRequest}
+      onBack={() => setStep('email')}
+    />
+  );
 }

@@ -27,7 +27,12 @@ export default function CrashScreen({ error, retry }: CrashScreenProps) {
     <View style={styles.screen}>
       <Backdrop />
       <View style={layout.screenContent}>
-        <EmptyState icon="alert-circle-outline" tone="coral" title={t('common.crash.title')} message={t('common.crash.message')}>
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="coral"
+          title={t('common.crash.title')}
+          message={t('common.crash.message')}
+        >
           <Button label={t('common.retry')} onPress={retry} />
         </EmptyState>
       </View>

@@ -44,14 +44,19 @@ export default function Screen({
         </ScreenHeader>
         <View style={[layout.fill, !footer && { marginBottom: bottomInset }]}>
           {isScrollable ? (
-            <ScrollView contentContainerStyle={[layout.screenContent, styles.scrollContent]} keyboardShouldPersistTaps="handled">
+            <ScrollView
+              contentContainerStyle={[layout.screenContent, styles.scrollContent]}
+              keyboardShouldPersistTaps="handled"
+            >
               {children}
             </ScrollView>
           ) : (
             children
           )}
         </View>
-        {footer && <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

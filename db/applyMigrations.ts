@@ -12,11 +12,15 @@ export function applyMigrations(database: AppDatabase, migrations: string[]): Pr
   return database.runTransaction(async (transaction) => {
     const [[appliedCount]] = await transaction.values<[number]>(sql`PRAGMA user_version`);
     if (appliedCount > migrations.length) {
-      throw new Error(`Database user_version ${appliedCount} exceeds this release's migration count ${migrations.length}`);
+      throw new Error(
+        `Database user_version ${appliedCount} exceeds this release's migration count ${migrations.length}`,
+      );
     }
     if (appliedCount === migrations.length) return;
 
-    const statements = migrations.slice(appliedCount).flatMap((migration) => migration.split(STATEMENT_SEPARATOR));
+    const statements = migrations
+      .slice(appliedCount)
+      .flatMap((migration) => migration.split(STATEMENT_SEPARATOR));
     for (const statement of statements) await transaction.run(sql.raw(statement));
     await transaction.run(sql.raw(`PRAGMA user_version = ${migrations.length}`));
   });

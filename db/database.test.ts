@@ -29,13 +29,17 @@ test('a migration that rebuilds a parent table keeps the child rows', async () =
 
   await createDatabase(executeSql, [FIRST_MIGRATION, TABLE_REBUILD_MIGRATION]);
 
-  expect(await executeSql('SELECT * FROM children JOIN parents ON id = parent_id', [])).toEqual([[1, 1, null]]);
+  expect(await executeSql('SELECT * FROM children JOIN parents ON id = parent_id', [])).toEqual([
+    [1, 1, null],
+  ]);
 });
 
 test('a failed migration leaves the data unchanged', async () => {
   const { executeSql } = await createMigratedDatabase();
 
-  await expect(createDatabase(executeSql, [FIRST_MIGRATION, 'DELETE FROM children', 'NOT SQL'])).rejects.toThrow();
+  await expect(
+    createDatabase(executeSql, [FIRST_MIGRATION, 'DELETE FROM children', 'NOT SQL']),
+  ).rejects.toThrow();
 
   expect(await executeSql('SELECT * FROM children', [])).toEqual([[1]]);
 });

@@ -15,13 +15,18 @@ export interface AppDatabase {
    * Runs `operation` after every earlier one, and commits it or rolls it back as a whole.
    * Calls must not nest: pass the `Transaction` on instead.
    */
-  runTransaction: <Result>(operation: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
+  runTransaction: <Result>(
+    operation: (transaction: Transaction) => Promise<Result>,
+  ) => Promise<Result>;
 }
 
 const CONNECTION_PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON'];
 
 /** Configures and migrates the connection behind `executeSql`. */
-export async function createDatabase(executeSql: ExecuteSql, migrations: string[]): Promise<AppDatabase> {
+export async function createDatabase(
+  executeSql: ExecuteSql,
+  migrations: string[],
+): Promise<AppDatabase> {
   for (const pragma of CONNECTION_PRAGMAS) await executeSql(`PRAGMA ${pragma}`, []);
 
   const connection = drizzle(async (sql, params: SqlValue[], method) => {

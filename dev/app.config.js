@@ -1,4 +1,11 @@
-const { name, slug, scheme, version, platforms, orientation, experiments } = require('../app.config');
+const {
+  name,
+  slug,
+  scheme,
+  version,
+  platforms,
+  orientation,
+} = require('../app.config');
 
 /**
  * The project that `npm run dev` serves. Native builds use the configuration at the repository root.
@@ -11,7 +18,6 @@ module.exports = {
   scheme,
   version,
   orientation,
-  experiments,
   platforms: [...platforms, 'web'],
   web: { bundler: 'metro', output: 'single' },
 };

@@ -18,9 +18,11 @@ function getApiUrl(bundleUrl: string): string {
 /** Each branch is required lazily, because the other platform cannot evaluate its imports. */
 export function createDevServices(): Promise<AppServices> {
   if (Platform.OS === 'web') {
-    const { createBrowserServices } = require('./browser/createBrowserServices') as typeof import('./browser/createBrowserServices');
+    const { createBrowserServices } =
+      require('./browser/createBrowserServices') as typeof import('./browser/createBrowserServices');
     return createBrowserServices(getApiUrl(location.href));
   }
-  const { createDeviceServices } = require('@/services/device/createDeviceServices') as typeof import('@/services/device/createDeviceServices');
+  const { createDeviceServices } =
+    require('@/services/device/createDeviceServices') as typeof import('@/services/device/createDeviceServices');
   return createDeviceServices(getApiUrl(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`));
 }

@@ -6,5 +6,4 @@ config.watchFolders = [path.resolve(__dirname, '..')];
 // expo-sqlite loads SQLite as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
 
-
 module.exports = config;

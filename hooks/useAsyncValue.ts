@@ -32,5 +32,10 @@ export function useAsyncValue<Value>(loadValue: LoadValue<Value>) {
   const reloadValue = useCallback(() => setReloadCount((count) => count + 1), []);
   const isLoading = outcome?.loadValue !== loadValue || outcome.reloadCount !== reloadCount;
 
-  return { value: outcome?.value, error: isLoading ? undefined : outcome.error, isLoading, reloadValue };
+  return {
+    value: outcome?.value,
+    error: isLoading ? undefined : outcome.error,
+    isLoading,
+    reloadValue,
+  };
 }

@@ -6,7 +6,13 @@ import { GRADES, SUBJECTS } from '@/types/curriculum';
 export function useCurriculumOptions() {
   const { t } = useTranslation();
   return {
-    gradeOptions: GRADES.map((grade) => ({ value: grade, label: t('common.gradeName', { grade }) })),
-    subjectOptions: SUBJECTS.map((subject) => ({ value: subject, label: t(`common.subjects.${subject}`) })),
+    gradeOptions: GRADES.map((grade) => ({
+      value: grade,
+      label: t('common.gradeName', { grade }),
+    })),
+    subjectOptions: SUBJECTS.map((subject) => ({
+      value: subject,
+      label: t(`common.subjects.${subject}`),
+    })),
   };
 }

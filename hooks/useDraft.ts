@@ -12,7 +12,10 @@ export function useDraft<Draft extends object>(key: string, initialDraft: Draft)
   const dispatch = useAppDispatch();
   const storedChanges = useAppSelector((state) => state.drafts[key]);
 
-  const draft = useMemo<Draft>(() => ({ ...initialDraft, ...storedChanges }), [initialDraft, storedChanges]);
+  const draft = useMemo<Draft>(
+    () => ({ ...initialDraft, ...storedChanges }),
+    [initialDraft, storedChanges],
+  );
   const updateDraft = useCallback(
     (changes: Partial<Draft>) => {
       dispatch(patchDraft({ key, changes }));

@@ -18,13 +18,18 @@ export const signIn = createAppThunk<User, { email: string; code: string }>(
 );
 
 /** Also succeeds offline: the deleted token is then not revoked, and expires by itself. */
-export const signOut = createAppThunk('account/signOut', async (_, { extra: { bankApi, tokenStore } }) => {
-  await Promise.allSettled([bankApi.signOut()]);
-  await tokenStore.deleteToken();
-});
+export const signOut = createAppThunk(
+  'account/signOut',
+  async (_, { extra: { bankApi, tokenStore } }) => {
+    await Promise.allSettled([bankApi.signOut()]);
+    await tokenStore.deleteToken();
+  },
+);
 
 /** Forgets a session that the server refused with 401. */
-export const expireSession = createAppThunk('account/expireSession', (_, { extra }) => extra.tokenStore.deleteToken());
+export const expireSession = createAppThunk('account/expireSession', (_, { extra }) =>
+  extra.tokenStore.deleteToken(),
+);
 
 const initialState: AccountState = { user: null };
 

@@ -15,7 +15,8 @@ export type StartListening = TypedStartListening<RootState, AppDispatch, AppServ
 /** Registers the side effects that follow an action or a state change. */
 export function registerListeners(startListening: StartListening): void {
   startListening({
-    predicate: (_action, state, previousState) => state.settings.language !== previousState.settings.language,
+    predicate: (_action, state, previousState) =>
+      state.settings.language !== previousState.settings.language,
     effect: async (_action, listenerApi) => {
       await i18next.changeLanguage(resolveLanguage(listenerApi.getState().settings.language));
     },
@@ -23,9 +24,10 @@ export function registerListeners(startListening: StartListening): void {
 
   // A 401 in any thunk ends the session and opens sign-in over the calling screen.
   startListening({
-    matcher: isRejected(),
+    matcher: isRejected,
     effect: async ({ error }, listenerApi) => {
-      if (getErrorCode(error) !== 'unauthorized' || !selectIsSignedIn(listenerApi.getState())) return;
+      if (getErrorCode(error) !== 'unauthorized' || !selectIsSignedIn(listenerApi.getState()))
+        return;
       await listenerApi.dispatch(expireSession());
       showErrorToast(error);
       router.navigate('/sign-in');

@@ -17,7 +17,10 @@ const settingsSlice = createSlice({
   name: 'settings',
   initialState,
   reducers: {
-    updateSettings: (state, action: PayloadAction<Partial<Settings>>) => ({ ...state, ...action.payload }),
+    updateSettings: (state, action: PayloadAction<Partial<Settings>>) => ({
+      ...state,
+      ...action.payload,
+    }),
   },
 });
 

@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore, createListenerMiddleware, type UnknownAction } from '@reduxjs/toolkit';
-import { REMEMBER_REHYDRATED, RehydrateError, rememberEnhancer, rememberReducer } from 'redux-remember';
+import {
+  REMEMBER_REHYDRATED,
+  RehydrateError,
+  rememberEnhancer,
+  rememberReducer,
+} from 'redux-remember';
 
 import type { AppServices } from '@/services/types';
 import { showErrorToast } from '@/utils/toast';
@@ -25,21 +30,25 @@ function parseStoredSlice(json: string, sliceName: string): object {
 /** Creates the store, and resolves once its persisted slices have been read. */
 export function createAppStore(services: AppServices): Promise<AppStore> {
   return new Promise((resolve, reject) => {
-    const listeners = createListenerMiddleware<RootState, AppDispatch, AppServices>({ extra: services });
+    const listeners = createListenerMiddleware<RootState, AppDispatch, AppServices>({
+      extra: services,
+    });
     registerListeners(listeners.startListening);
     listeners.startListening({ type: REMEMBER_REHYDRATED, effect: () => resolve(store) });
 
     const persistence = rememberEnhancer(AsyncStorage, PERSISTED_SLICES, {
       prefix: 'slipwise:',
       unserialize: parseStoredSlice,
-      errorHandler: (error) => (error instanceof RehydrateError ? reject(error) : showErrorToast(error)),
+      errorHandler: (error) =>
+        error instanceof RehydrateError ? reject(error) : showErrorToast(error),
     });
 
     const store = configureStore({
       reducer: rememberReducer(reduceAppState),
       middleware: (getDefaultMiddleware) =>
         getDefaultMiddleware({ thunk: { extraArgument: services } }).prepend(listeners.middleware),
-      enhancers: (getDefaultEnhancers) => getDefaultEnhancers().concat(persistence),
+      // Prepended, so that its actions pass through the middleware.
+      enhancers: (getDefaultEnhancers) => getDefaultEnhancers().prepend(persistence),
     });
   });
 }

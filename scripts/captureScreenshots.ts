@@ -9,7 +9,15 @@ if (!outputDirectory) {
 
 const { status } = spawnSync(
   process.execPath,
-  [require.resolve('@playwright/test/cli'), 'test', '--config=e2e/screenshots', ...playwrightArguments],
-  { stdio: 'inherit', env: { ...process.env, SCREENSHOT_DIRECTORY: path.resolve(outputDirectory) } },
+  [
+    require.resolve('@playwright/test/cli'),
+    'test',
+    '--config=e2e/screenshots',
+    ...playwrightArguments,
+  ],
+  {
+    stdio: 'inherit',
+    env: { ...process.env, SCREENSHOT_DIRECTORY: path.resolve(outputDirectory) },
+  },
 );
 process.exit(status ?? 1);

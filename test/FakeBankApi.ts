@@ -32,7 +32,10 @@ export class FakeBankApi implements BankApi {
   verifyCode = async (email: string, code: string): Promise<Session> => {
     await this.simulateNetwork();
     if (code !== FAKE_SIGN_IN_CODE) throw new AppError('invalid_code', `Unexpected code ${code}`);
-    return { token: 'fake-token', user: { uid: 'user-1', email, createdAt: '2027-01-01T00:00:00Z' } };
+    return {
+      token: 'fake-token',
+      user: { uid: 'user-1', email, createdAt: '2027-01-01T00:00:00Z' },
+    };
   };
 
   searchQuestions = async (query: SearchQuery, signal?: AbortSignal) => {
@@ -52,7 +55,9 @@ export class FakeBankApi implements BankApi {
     if (this.delayMs > 0) {
       await new Promise((resolve, reject) => {
         setTimeout(resolve, this.delayMs);
-        signal?.addEventListener('abort', () => reject(new AppError('cancelled', 'Request aborted')));
+        signal?.addEventListener('abort', () =>
+          reject(new AppError('cancelled', 'Request aborted')),
+        );
       });
     }
     if (this.failureCode !== null) throw new AppError(this.failureCode, 'Injected failure');

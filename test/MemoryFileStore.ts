@@ -8,7 +8,9 @@ export class MemoryFileStore implements FileStore {
 
   /** Returns the paths in the document directory. */
   listPaths(): string[] {
-    return [...this.filesByUri.keys()].filter((uri) => uri.startsWith(STORE_URI)).map((uri) => uri.slice(STORE_URI.length));
+    return [...this.filesByUri.keys()]
+      .filter((uri) => uri.startsWith(STORE_URI))
+      .map((uri) => uri.slice(STORE_URI.length));
   }
 
   getUri = (path: string) => STORE_URI + path;

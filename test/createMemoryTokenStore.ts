@@ -8,5 +8,9 @@ export function createMemoryTokenStore(initialToken: string | null = null): Toke
     return Promise.resolve();
   }
 
-  return { getToken: () => Promise.resolve(storedToken), setToken: storeToken, deleteToken: () => storeToken(null) };
+  return {
+    getToken: () => Promise.resolve(storedToken),
+    setToken: storeToken,
+    deleteToken: () => storeToken(null),
+  };
 }

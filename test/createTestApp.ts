@@ -35,6 +35,9 @@ export async function createTestApp({ isSignedIn = false } = {}) {
   await AsyncStorage.clear();
   const services = await createTestServices();
   const store = await startApp(services);
-  if (isSignedIn) await store.dispatch(signIn({ email: 'student@example.com', code: FAKE_SIGN_IN_CODE })).unwrap();
+  if (isSignedIn)
+    await store
+      .dispatch(signIn({ email: 'student@example.com', code: FAKE_SIGN_IN_CODE }))
+      .unwrap();
   return { services, store };
 }

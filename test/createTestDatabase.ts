@@ -10,7 +10,8 @@ const MIGRATIONS_DIRECTORY = path.join(__dirname, '../db/migrations');
 export async function openMemoryConnection(): Promise<ExecuteSql> {
   const { Database } = await initSqlJs();
   const connection = new Database();
-  return (sql, params) => new Promise((resolve) => resolve(connection.exec(sql, params).at(0)?.values ?? []));
+  return (sql, params) =>
+    new Promise((resolve) => resolve(connection.exec(sql, params).at(0)?.values ?? []));
 }
 
 /** Creates an in-memory database with the app's schema, in Jest or in a script. */

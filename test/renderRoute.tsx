@@ -9,6 +9,8 @@ import type { TestApp } from './createTestApp';
 export function renderRoute(testApp: TestApp, url: string) {
   return renderRouter('./app', {
     initialUrl: url,
-    wrapper: ({ children }: { children: ReactNode }) => <AppProviders {...testApp}>{children}</AppProviders>,
+    wrapper: ({ children }: { children: ReactNode }) => (
+      <AppProviders {...testApp}>{children}</AppProviders>
+    ),
   });
 }

@@ -12,7 +12,11 @@ function createTabOptions(title: string, icon: IconName, focusedIcon: IconName) 
     title,
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ focused }: { focused: boolean }) => (
-      <Icon name={focused ? focusedIcon : icon} size={26} color={focused ? colors.action : colors.secondaryText} />
+      <Icon
+        name={focused ? focusedIcon : icon}
+        size={26}
+        color={focused ? colors.action : colors.secondaryText}
+      />
     ),
   };
 }
@@ -32,10 +36,26 @@ export default function TabsLayout() {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, borderColor: colors.border },
       }}
     >
-      <Tabs.Screen name="study" options={createTabOptions(t('common.tabs.study'), 'school-outline', 'school')} />
-      <Tabs.Screen name="tools" options={createTabOptions(t('common.tabs.tools'), 'view-grid-outline', 'view-grid')} />
-      <Tabs.Screen name="index" options={createTabOptions(t('common.tabs.mistakes'), 'notebook-edit-outline', 'notebook-edit')} />
-      <Tabs.Screen name="me" options={createTabOptions(t('common.tabs.me'), 'account-circle-outline', 'account-circle')} />
+      <Tabs.Screen
+        name="study"
+        options={createTabOptions(t('common.tabs.study'), 'school-outline', 'school')}
+      />
+      <Tabs.Screen
+        name="tools"
+        options={createTabOptions(t('common.tabs.tools'), 'view-grid-outline', 'view-grid')}
+      />
+      <Tabs.Screen
+        name="index"
+        options={createTabOptions(
+          t('common.tabs.mistakes'),
+          'notebook-edit-outline',
+          'notebook-edit',
+        )}
+      />
+      <Tabs.Screen
+        name="me"
+        options={createTabOptions(t('common.tabs.me'), 'account-circle-outline', 'account-circle')}
+      />
     </Tabs>
   );
 }

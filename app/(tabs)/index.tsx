@@ -4,5 +4,9 @@ import Screen from '@/components/Screen';
 
 export default function MistakesRoute() {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.mistakes')} isTab>{null}</Screen>;
+  return (
+    <Screen title={t('common.tabs.mistakes')} isTab>
+      {null}
+    </Screen>
+  );
 }

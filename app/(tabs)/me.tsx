@@ -4,5 +4,9 @@ import Screen from '@/components/Screen';
 
 export default function MeRoute() {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.me')} isTab>{null}</Screen>;
+  return (
+    <Screen title={t('common.tabs.me')} isTab>
+      {null}
+    </Screen>
+  );
 }

@@ -4,5 +4,9 @@ import Screen from '@/components/Screen';
 
 export default function StudyRoute() {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.study')} isTab>{null}</Screen>;
+  return (
+    <Screen title={t('common.tabs.study')} isTab>
+      {null}
+    </Screen>
+  );
 }

@@ -4,5 +4,9 @@ import Screen from '@/components/Screen';
 
 export default function ToolsRoute() {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.tools')} isTab>{null}</Screen>;
+  return (
+    <Screen title={t('common.tabs.tools')} isTab>
+      {null}
+    </Screen>
+  );
 }

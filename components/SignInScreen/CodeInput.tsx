@@ -18,7 +18,15 @@ export default function CodeInput({ code, isInvalid, onChangeText }: CodeInputPr
   return (
     <View style={layout.row}>
       {Array.from({ length: CODE_LENGTH }, (_, index) => (
-        <View key={index} aria-hidden style={[styles.cell, index === code.length && styles.activeCell, isInvalid && styles.invalidCell]}>
+        <View
+          key={index}
+          aria-hidden
+          style={[
+            styles.cell,
+            index === code.length && styles.activeCell,
+            isInvalid && styles.invalidCell,
+          ]}
+        >
           <AppText variant="tabTitle">{code[index]}</AppText>
         </View>
       ))}

@@ -27,7 +27,13 @@ interface CodeStepProps {
   onBack: () => void;
 }
 
-export default function CodeStep({ email, resendDelaySeconds, onResend, onCodeUsed, onBack }: CodeStepProps) {
+export default function CodeStep({
+  email,
+  resendDelaySeconds,
+  onResend,
+  onCodeUsed,
+  onBack,
+}: CodeStepProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [code, setCode] = useState('');
@@ -62,20 +68,45 @@ export default function CodeStep({ email, resendDelaySeconds, onResend, onCodeUs
     <Screen
       title={t('common.signIn')}
       onBack={onBack}
-      footer={<Button label={t('account.verify')} isBusy={isRunning} isDisabled={code.length < CODE_LENGTH} onPress={() => submitCode(code)} />}
+      footer={
+        <Button
+          label={t('account.verify')}
+          isBusy={isRunning}
+          isDisabled={code.length < CODE_LENGTH}
+          onPress={() => submitCode(code)}
+        />
+      }
     >
       <Card>
-        <ListRow icon="email-check-outline" title={t('account.codeTitle')} subtitle={t('account.codeMessage', { email })} />
-        <CodeInput code={code} isInvalid={errorMessage !== undefined} onChangeText={handleChangeText} />
+        <ListRow
+          icon="email-check-outline"
+          title={t('account.codeTitle')}
+          subtitle={t('account.codeMessage', { email })}
+        />
+        <CodeInput
+          code={code}
+          isInvalid={errorMessage !== undefined}
+          onChangeText={handleChangeText}
+        />
         {errorMessage !== undefined && (
           <AppText role="alert" variant="secondary" color={colors.actionText}>
             {errorMessage}
           </AppText>
         )}
         <View style={[layout.wrappingRow, styles.actions]}>
-          <Button label={t('account.pasteCode')} icon="content-paste" variant="text" isCompact onPress={() => getStringAsync().then(handleChangeText)} />
           <Button
-            label={resendDelaySeconds > 0 ? t('account.resendIn', { seconds: resendDelaySeconds }) : t('account.resend')}
+            label={t('account.pasteCode')}
+            icon="content-paste"
+            variant="text"
+            isCompact
+            onPress={() => getStringAsync().then(handleChangeText)}
+          />
+          <Button
+            label={
+              resendDelaySeconds > 0
+                ? t('account.resendIn', { seconds: resendDelaySeconds })
+                : t('account.resend')
+            }
             variant="text"
             isCompact
             isDisabled={resendDelaySeconds > 0}

@@ -34,9 +34,17 @@ export default function EmailStep({ initialEmail, onSubmit }: EmailStepProps) {
   }
 
   return (
-    <Screen title={t('common.signIn')} footer={<Button label={t('account.sendCode')} isBusy={isRunning} onPress={handleSubmit} />}>
+    <Screen
+      title={t('common.signIn')}
+      footer={<Button label={t('account.sendCode')} isBusy={isRunning} onPress={handleSubmit} />}
+    >
       <Card>
-        <ListRow icon="email-outline" tone="coral" title={t('account.emailTitle')} subtitle={t('account.emailMessage')} />
+        <ListRow
+          icon="email-outline"
+          tone="coral"
+          title={t('account.emailTitle')}
+          subtitle={t('account.emailMessage')}
+        />
         <TextField
           label={t('account.email')}
           placeholder="name@example.com"

@@ -11,5 +11,7 @@ export function parseEmail(text: string): string | null {
 /** Returns the code in typed or pasted `text`, which may be a whole sentence of the email. */
 export function parseCode(text: string): string {
   const normalizedText = text.normalize('NFKC');
-  return /\d{6}/.exec(normalizedText)?.[0] ?? normalizedText.replace(/\D/g, '').slice(0, CODE_LENGTH);
+  return (
+    /\d{6}/.exec(normalizedText)?.[0] ?? normalizedText.replace(/\D/g, '').slice(0, CODE_LENGTH)
+  );
 }

@@ -19,7 +19,10 @@ export function useCodeRequest() {
     return () => clearInterval(interval);
   }, []);
 
-  const resendDelaySeconds = Math.max(0, Math.ceil((request.requestedAt + RESEND_INTERVAL_MS - currentTime) / 1000));
+  const resendDelaySeconds = Math.max(
+    0,
+    Math.ceil((request.requestedAt + RESEND_INTERVAL_MS - currentTime) / 1000),
+  );
 
   async function requestCode(email: string): Promise<void> {
     const hasRecentCode = email === request.email && resendDelaySeconds > 0;

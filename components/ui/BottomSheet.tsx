@@ -23,15 +23,30 @@ export default function BottomSheet({ title, isVisible, onClose, children }: Bot
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal visible={isVisible} transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}>
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={[layout.row, styles.header]}>
             <AppText role="heading" variant="title" style={layout.fill}>
               {title}
             </AppText>
-            <IconButton icon="close" label={t('common.close')} color={colors.secondaryText} onPress={onClose} />
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              color={colors.secondaryText}
+              onPress={onClose}
+            />
           </View>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             {children}
@@ -45,7 +60,12 @@ export default function BottomSheet({ title, isVisible, onClose, children }: Bot
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
-  sheet: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, backgroundColor: colors.surface },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
   header: { paddingTop: spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.xs },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
 });

@@ -52,7 +52,12 @@ export default function Button({
     >
       {hasSpinner && <ActivityIndicator color={contentColor} />}
       {!hasSpinner && icon && <Icon name={icon} size={isCompact ? 18 : 20} color={contentColor} />}
-      <AppText variant={isCompact ? 'label' : 'heading'} color={contentColor} isCentered style={styles.label}>
+      <AppText
+        variant={isCompact ? 'label' : 'heading'}
+        color={contentColor}
+        isCentered
+        style={styles.label}
+      >
         {label}
       </AppText>
     </HapticPressable>

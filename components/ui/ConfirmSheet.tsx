@@ -14,7 +14,12 @@ interface ConfirmSheetProps {
   onClose: () => void;
 }
 
-export default function ConfirmSheet({ message, confirmLabel, onConfirm, ...sheetProps }: ConfirmSheetProps) {
+export default function ConfirmSheet({
+  message,
+  confirmLabel,
+  onConfirm,
+  ...sheetProps
+}: ConfirmSheetProps) {
   const { t } = useTranslation();
 
   async function handleConfirm() {

@@ -21,11 +21,21 @@ interface EmptyStateProps {
 }
 
 /** The card for an empty, failed, signed-out or permission-denied screen. */
-export default function EmptyState({ title, message, icon, tone = 'green', children }: EmptyStateProps) {
+export default function EmptyState({
+  title,
+  message,
+  icon,
+  tone = 'green',
+  children,
+}: EmptyStateProps) {
   return (
     <Card style={styles.card}>
       <View style={[layout.column, styles.summary]}>
-        {icon ? <IconTile icon={icon} tone={tone} size={64} /> : <Image source={printerIllustration} alt="" style={styles.illustration} />}
+        {icon ? (
+          <IconTile icon={icon} tone={tone} size={64} />
+        ) : (
+          <Image source={printerIllustration} alt="" style={styles.illustration} />
+        )}
         <AppText role="heading" variant="title" isCentered style={styles.title}>
           {title}
         </AppText>

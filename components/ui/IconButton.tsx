@@ -15,7 +15,14 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export default function IconButton({ icon, label, onPress, color, isOutlined = false, isDisabled = false }: IconButtonProps) {
+export default function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  isOutlined = false,
+  isDisabled = false,
+}: IconButtonProps) {
   const { runAction, isRunning } = useAsyncAction(onPress);
   return (
     <HapticPressable
@@ -30,6 +37,16 @@ export default function IconButton({ icon, label, onPress, color, isOutlined = f
 }
 
 const styles = StyleSheet.create({
-  button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  outlined: { borderWidth: 1, borderColor: colors.border, borderRadius: radii.field, backgroundColor: colors.surface },
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  outlined: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.field,
+    backgroundColor: colors.surface,
+  },
 });

@@ -11,7 +11,9 @@ interface IconTileProps {
 
 export default function IconTile({ icon, tone, size = 44 }: IconTileProps) {
   return (
-    <View style={[styles.tile, { width: size, height: size, backgroundColor: tones[tone].surface }]}>
+    <View
+      style={[styles.tile, { width: size, height: size, backgroundColor: tones[tone].surface }]}
+    >
       <Icon name={icon} size={Math.round(size * 0.55)} color={tones[tone].text} />
     </View>
   );

@@ -19,7 +19,14 @@ interface ListRowProps {
 }
 
 /** An icon, a title and a subtitle, for use inside a `Card` or a `BottomSheet`. */
-export default function ListRow({ title, subtitle, icon, tone = 'green', accessory, onPress }: ListRowProps) {
+export default function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone = 'green',
+  accessory,
+  onPress,
+}: ListRowProps) {
   const { runAction } = useAsyncAction(() => onPress?.());
   const content = (
     <View style={[layout.row, styles.row]}>

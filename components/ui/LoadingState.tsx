@@ -24,7 +24,9 @@ export default function LoadingState({ message, progress, onCancel }: LoadingSta
         <AppText aria-live="polite" style={layout.fill}>
           {label}
         </AppText>
-        {onCancel && <Button label={t('common.cancel')} variant="text" isCompact onPress={onCancel} />}
+        {onCancel && (
+          <Button label={t('common.cancel')} variant="text" isCompact onPress={onCancel} />
+        )}
       </View>
       {progress !== undefined && <ProgressBar label={label} progress={progress} />}
     </Card>

@@ -13,7 +13,12 @@ interface NoticeProps {
 }
 
 /** An inline message, with the next step as a button. */
-export default function Notice({ message, icon = 'information-outline', tone = 'amber', action }: NoticeProps) {
+export default function Notice({
+  message,
+  icon = 'information-outline',
+  tone = 'amber',
+  action,
+}: NoticeProps) {
   return (
     <View style={[layout.row, styles.notice, { backgroundColor: tones[tone].surface }]}>
       <Icon name={icon} size={20} color={tones[tone].text} />

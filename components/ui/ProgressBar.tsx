@@ -11,13 +11,26 @@ interface ProgressBarProps {
 export default function ProgressBar({ label, progress }: ProgressBarProps) {
   const percentage = Math.round(progress * 100);
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percentage} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={styles.track}
+    >
       <View style={[styles.fill, { width: `${percentage}%` }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { height: 6, overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.border },
+  track: {
+    height: 6,
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
   fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.success },
 });

@@ -18,9 +18,20 @@ export default function ScreenHeader({ title, onBack, children }: ScreenHeaderPr
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.header, onBack && styles.withBackButton, { paddingTop: insets.top + spacing.sm }]}>
+    <View
+      style={[
+        styles.header,
+        onBack && styles.withBackButton,
+        { paddingTop: insets.top + spacing.sm },
+      ]}
+    >
       {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
-      <AppText role="heading" variant={onBack ? 'title' : 'tabTitle'} numberOfLines={2} style={layout.fill}>
+      <AppText
+        role="heading"
+        variant={onBack ? 'title' : 'tabTitle'}
+        numberOfLines={2}
+        style={layout.fill}
+      >
         {title}
       </AppText>
       {children}

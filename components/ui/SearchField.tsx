@@ -28,7 +28,12 @@ export default function SearchField({ label, ...inputProps }: SearchFieldProps) 
         style={styles.input}
       />
       {inputProps.value !== '' && (
-        <IconButton icon="close" label={t('common.clear')} color={colors.secondaryText} onPress={() => inputProps.onChangeText('')} />
+        <IconButton
+          icon="close"
+          label={t('common.clear')}
+          color={colors.secondaryText}
+          onPress={() => inputProps.onChangeText('')}
+        />
       )}
     </View>
   );
@@ -42,5 +47,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.card,
   },
-  input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, color: colors.headingText, fontSize: typography.body.fontSize },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    color: colors.headingText,
+    fontSize: typography.body.fontSize,
+  },
 });

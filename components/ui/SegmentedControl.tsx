@@ -18,7 +18,13 @@ interface SegmentedControlProps<Value> {
   columnCount?: number;
 }
 
-export default function SegmentedControl<Value>({ label, options, value, onChange, columnCount }: SegmentedControlProps<Value>) {
+export default function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  columnCount,
+}: SegmentedControlProps<Value>) {
   // One more segment of this width would fit a row only if there were no gaps.
   const flexBasis = columnCount === undefined ? 'auto' : (`${100 / (columnCount + 1)}%` as const);
   return (

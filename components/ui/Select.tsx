@@ -24,7 +24,15 @@ interface SelectProps<Value> {
 }
 
 /** A chip that opens a sheet of options. */
-export default function Select<Value>({ label, options, value, onChange, chipLabel, isHighlighted = false, columnCount }: SelectProps<Value>) {
+export default function Select<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  chipLabel,
+  isHighlighted = false,
+  columnCount,
+}: SelectProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
@@ -60,7 +68,13 @@ export default function Select<Value>({ label, options, value, onChange, chipLab
             ))}
           </View>
         ) : (
-          <SegmentedControl label={label} options={options} value={value} onChange={handleChange} columnCount={columnCount} />
+          <SegmentedControl
+            label={label}
+            options={options}
+            value={value}
+            onChange={handleChange}
+            columnCount={columnCount}
+          />
         )}
       </BottomSheet>
     </>
@@ -68,5 +82,9 @@ export default function Select<Value>({ label, options, value, onChange, chipLab
 }
 
 const styles = StyleSheet.create({
-  option: { paddingVertical: spacing.md, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
+  option: {
+    paddingVertical: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
 });

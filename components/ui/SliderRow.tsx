@@ -14,7 +14,15 @@ interface SliderRowProps {
   onChange: (value: number) => void;
 }
 
-export default function SliderRow({ label, value, min, max, step = 1, valueText = String(value), onChange }: SliderRowProps) {
+export default function SliderRow({
+  label,
+  value,
+  min,
+  max,
+  step = 1,
+  valueText = String(value),
+  onChange,
+}: SliderRowProps) {
   return (
     <View>
       <View style={layout.row}>

@@ -17,15 +17,36 @@ interface StepperProps {
   onChange: (value: number) => void;
 }
 
-export default function Stepper({ label, description, value, min, max, step = 1, valueText = String(value), onChange }: StepperProps) {
+export default function Stepper({
+  label,
+  description,
+  value,
+  min,
+  max,
+  step = 1,
+  valueText = String(value),
+  onChange,
+}: StepperProps) {
   const { t } = useTranslation();
   return (
     <FormRow label={label} description={description}>
-      <IconButton icon="minus" label={t('common.decrease', { label })} isOutlined isDisabled={value <= min} onPress={() => onChange(Math.max(min, value - step))} />
+      <IconButton
+        icon="minus"
+        label={t('common.decrease', { label })}
+        isOutlined
+        isDisabled={value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
       <AppText variant="heading" isCentered aria-live="polite" style={styles.value}>
         {valueText}
       </AppText>
-      <IconButton icon="plus" label={t('common.increase', { label })} isOutlined isDisabled={value >= max} onPress={() => onChange(Math.min(max, value + step))} />
+      <IconButton
+        icon="plus"
+        label={t('common.increase', { label })}
+        isOutlined
+        isDisabled={value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
     </FormRow>
   );
 }

@@ -14,7 +14,13 @@ interface SwitchRowProps {
 /** A switch whose whole row is the touch target. */
 export default function SwitchRow({ label, description, value, onChange }: SwitchRowProps) {
   return (
-    <HapticPressable role="switch" aria-label={label} aria-checked={value} accessibilityHint={description} onPress={() => onChange(!value)}>
+    <HapticPressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={description}
+      onPress={() => onChange(!value)}
+    >
       <FormRow label={label} description={description}>
         <View style={[styles.track, value && styles.checkedTrack]}>
           <View style={styles.thumb} />

@@ -14,5 +14,10 @@ export default function Tag({ label, tone = 'gray' }: { label: string; tone?: To
 }
 
 const styles = StyleSheet.create({
-  tag: { maxWidth: '100%', paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radii.tag },
+  tag: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.tag,
+  },
 });

@@ -31,7 +31,11 @@ export default function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Toast config={TOAST_RENDERERS} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+      <Toast
+        config={TOAST_RENDERERS}
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      />
     </View>
   );
 }

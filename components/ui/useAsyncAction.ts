@@ -3,7 +3,9 @@ import { useRef, useState } from 'react';
 import { showErrorToast } from '@/utils/toast';
 
 /** Runs `action` at most once at a time, and reports its failure in a toast. */
-export function useAsyncAction<Arguments extends unknown[]>(action: (...args: Arguments) => unknown) {
+export function useAsyncAction<Arguments extends unknown[]>(
+  action: (...args: Arguments) => unknown,
+) {
   const [isRunning, setIsRunning] = useState(false);
   // State alone would admit a second press that arrives before the next render.
   const isRunningRef = useRef(false);

@@ -2,7 +2,11 @@ import type { FileStore } from '@/services/types';
 
 const MISSING_FILE_URI = 'blob:missing';
 
-const MIME_TYPES: Partial<Record<string, string>> = { jpg: 'image/jpeg', pdf: 'application/pdf', png: 'image/png' };
+const MIME_TYPES: Partial<Record<string, string>> = {
+  jpg: 'image/jpeg',
+  pdf: 'application/pdf',
+  png: 'image/png',
+};
 
 function createBlob(bytes: Uint8Array, extension: string): Blob {
   return new Blob([bytes.slice()], { type: MIME_TYPES[extension] });
@@ -34,7 +38,8 @@ export async function createBrowserFileStore(): Promise<FileStore> {
       urisByPath.set(path, URL.createObjectURL(blob));
     },
     deleteFile,
-    writeTemporaryFile: (bytes, extension) => Promise.resolve(URL.createObjectURL(createBlob(bytes, extension))),
+    writeTemporaryFile: (bytes, extension) =>
+      Promise.resolve(URL.createObjectURL(createBlob(bytes, extension))),
     async deleteAllFiles() {
       await Promise.all([...urisByPath.keys()].map(deleteFile));
     },

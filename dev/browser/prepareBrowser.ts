@@ -1,4 +1,6 @@
-declare const CanvasKitInit: (options: { locateFile: (file: string) => string }) => Promise<unknown>;
+declare const CanvasKitInit: (options: {
+  locateFile: (file: string) => string;
+}) => Promise<unknown>;
 
 /** A phone draws no focus outline around a text field. */
 const PHONE_STYLE_SHEET = 'input:focus, textarea:focus { outline: none; }';
@@ -15,7 +17,11 @@ function loadScript(url: string): Promise<void> {
 
 /** Loads Skia's WebAssembly build. Importing its loader would break the phone's dev bundle. */
 export async function prepareBrowser(): Promise<void> {
-  document.head.append(Object.assign(document.createElement('style'), { textContent: PHONE_STYLE_SHEET }));
+  document.head.append(
+    Object.assign(document.createElement('style'), { textContent: PHONE_STYLE_SHEET }),
+  );
   await loadScript('/canvaskit.js');
-  Object.assign(globalThis, { CanvasKit: await CanvasKitInit({ locateFile: (file) => `/${file}` }) });
+  Object.assign(globalThis, {
+    CanvasKit: await CanvasKitInit({ locateFile: (file) => `/${file}` }),
+  });
 }

@@ -40,7 +40,10 @@ export class AppDriver {
   }
 
   /** Taps the button that opens a system picker, and picks `files` in it. */
-  async pickFiles(buttonName: string | RegExp, files: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
+  async pickFiles(
+    buttonName: string | RegExp,
+    files: Parameters<FileChooser['setFiles']>[0],
+  ): Promise<void> {
     const fileChooser = this.page.waitForEvent('filechooser');
     await this.tapControl(buttonName);
     await (await fileChooser).setFiles(files);
@@ -48,7 +51,8 @@ export class AppDriver {
 
   /** Makes the server unreachable, as airplane mode does. The app's own assets still load. */
   async setOffline(isOffline: boolean): Promise<void> {
-    if (isOffline) await this.page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
+    if (isOffline)
+      await this.page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
     else await this.page.unroute(`${API_URL}/**`);
   }
 }

@@ -21,6 +21,7 @@ export function findChromium(): string {
       .split(path.delimiter)
       .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => path.join(directory, command)))
       .find(existsSync);
-  if (chromiumPath === undefined) throw new Error('Chromium is not on PATH; set CHROMIUM_PATH to its executable');
+  if (chromiumPath === undefined)
+    throw new Error('Chromium is not on PATH; set CHROMIUM_PATH to its executable');
   return chromiumPath;
 }

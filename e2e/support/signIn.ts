@@ -20,7 +20,10 @@ export async function requestCode(app: AppDriver, email: string): Promise<string
 export async function completeSignIn(app: AppDriver, email = createUniqueEmail()): Promise<string> {
   await app.fillField(app.t('account.code'), await requestCode(app, email));
   await app.getText(app.t('account.signedIn')).waitFor();
-  await app.page.waitForFunction((text) => localStorage.getItem('slipwise:account')?.includes(text), email);
+  await app.page.waitForFunction(
+    (text) => localStorage.getItem('slipwise:account')?.includes(text),
+    email,
+  );
   return email;
 }
 

@@ -3,7 +3,8 @@ export default {
   emailTitle: 'Sign in with your email',
   emailMessage: 'We send you a six-digit code. No password needed.',
   invalidEmail: 'Enter an email address like name@example.com.',
-  privacy: 'Signing in opens the question bank and exam papers. Your photos and study records stay on this phone.',
+  privacy:
+    'Signing in opens the question bank and exam papers. Your photos and study records stay on this phone.',
   sendCode: 'Send code',
   code: 'Six-digit code',
   codeTitle: 'Check your inbox',

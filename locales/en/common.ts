@@ -36,7 +36,8 @@ export default {
   tabs: { study: 'Study', tools: 'Tools', mistakes: 'Mistakes', me: 'Me' },
   crash: {
     title: 'Something went wrong',
-    message: 'Your saved questions and notes are still on this phone. Try again, or restart the app.',
+    message:
+      'Your saved questions and notes are still on this phone. Try again, or restart the app.',
   },
   notFound: {
     title: 'Nothing here',
