@@ -55,7 +55,7 @@ const LIST_LAYOUT: WordLayout = {
 
 const DICTATION_LAYOUT: WordLayout = {
   characterWidth: CELL_SIZE,
-  wordGap: 6,
+  wordGap: 14,
   rowHeight: PINYIN_HEIGHT + CELL_SIZE + 10,
   createShapes: (_character, x) => createCellShapes(x, PINYIN_HEIGHT + GRID_INSET, 'tian'),
 };

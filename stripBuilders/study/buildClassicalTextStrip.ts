@@ -31,15 +31,13 @@ function buildWholeTextBlocks({ kind, paragraphs }: ClassicalText): StripBlock[]
     }));
   }
   // The leading space balances the closing punctuation, whose glyph is mostly empty.
-  return paragraphs
-    .flatMap(splitClauses)
-    .map((clause) => ({
-      type: 'text',
-      text: `\u00a0\u00a0${clause}`,
-      font: 'kai',
-      size: CHARACTER_SIZE,
-      align: 'center',
-    }));
+  return paragraphs.flatMap(splitClauses).map((clause) => ({
+    type: 'text',
+    text: `\u00a0\u00a0${clause}`,
+    font: 'kai',
+    size: CHARACTER_SIZE,
+    align: 'center',
+  }));
 }
 
 function createText(text: string, x: number, width: number, size: number): TextShape {

@@ -1,6 +1,7 @@
 import { STROKE_VIEWPORT_SIZE } from '@/study/chinese/strokeOrder';
 import type { Ink, PathShape, Shape } from '@/types/shape';
 import type { DrawingBlock, StripDocument } from '@/types/strip';
+import { CONTENT_WIDTH_DOTS } from '@/utils/stripGeometry';
 
 import {
   CELL_SIZE,
@@ -31,7 +32,7 @@ export interface GridPracticeOptions {
   showsStrokeOrder: boolean;
 }
 
-const GRID_X = 4;
+const GRID_X = (CONTENT_WIDTH_DOTS - CELLS_PER_ROW * CELL_SIZE) / 2;
 const CHARACTER_PADDING = 6;
 const CHARACTER_GAP = 10;
 const STEP_SIZE = CELL_SIZE / 2;

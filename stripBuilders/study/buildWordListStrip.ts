@@ -20,9 +20,9 @@ const MAX_HALF_ROW_LETTER_COUNT = 10;
 
 function createTermRuns({ term, reading }: Word): TextRun[] {
   const termRun = { text: term, size: 28, isBold: true };
-  // Kai is the only print font with every IPA symbol.
+  // Kai is the only print font with every IPA symbol. U+200B permits a break before the slash.
   return reading
-    ? [termRun, { text: `  ${preventLineBreaks(`/${reading}/`)}`, font: 'kai' }]
+    ? [termRun, { text: `  \u200b${preventLineBreaks(`/${reading}/`)}`, font: 'kai' }]
     : [termRun];
 }
 
@@ -32,6 +32,13 @@ export function buildWordBlocks(words: Word[]): StripBlock[] {
       { type: 'text', text: [{ text: '□ ' }, ...createTermRuns(word)], lineHeight: 1.25 },
       { type: 'text', text: word.meaning },
     ]),
+  );
+}
+
+/** A few meanings quote their own term, as in "（in spite of）尽管". */
+function maskTermInMeaning({ term, meaning }: Word): string {
+  return meaning.replace(/[a-z]+\.?/gi, (word) =>
+    word.toLowerCase() === term.toLowerCase() ? '___' : word,
   );
 }
 
@@ -58,7 +65,7 @@ export function buildWordListStrip(
 
   const hidesTerms = format === 'hideTerms';
   const prompts = words.map((word) =>
-    hidesTerms ? [{ text: word.meaning }] : createTermRuns(word),
+    hidesTerms ? [{ text: maskTermInMeaning(word) }] : createTermRuns(word),
   );
   const answers = words.map((word) => (hidesTerms ? word.term : word.meaning));
   const columnCount =

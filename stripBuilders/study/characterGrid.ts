@@ -3,8 +3,8 @@ import type { Shape, TextShape } from '@/types/shape';
 export const GRID_TYPES = ['tian', 'mi'] as const;
 export type GridType = (typeof GRID_TYPES)[number];
 
-/** 11 mm, the largest size that fits a four-character idiom in one row. */
-export const CELL_SIZE = 88;
+/** About 11 mm: one row fits a four-character idiom, or two words and a gap. */
+export const CELL_SIZE = 86;
 export const CELLS_PER_ROW = 4;
 /** Keeps a cell's border, which is centred on its outline, inside the drawing. */
 export const GRID_INSET = 1;

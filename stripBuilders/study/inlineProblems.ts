@@ -38,9 +38,9 @@ function createTerm(
   if (term === 'result') return createHorizontalLine(x + 4, x + width, ROW_HEIGHT - 7);
   return {
     type: 'rect',
-    x: x + 2,
+    x: x + 6,
     y: 5,
-    width: width - 4,
+    width: width - 12,
     height: ROW_HEIGHT - 8,
     cornerRadius: 6,
   };

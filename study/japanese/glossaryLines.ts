@@ -11,14 +11,23 @@ export interface GlossaryLine {
   meaning: string;
 }
 
+export type GlossLanguage = 'zh' | 'en';
+
+const GLOSS_SEPARATORS = { zh: '，', en: ', ' };
 const KANA_ONLY_PATTERN = /^[ぁ-ー。、！？]+$/;
 
-export function formatGlossaryLine(entry: GlossaryEntry, note = ''): GlossaryLine {
+export function formatGlossaryLine(
+  entry: GlossaryEntry,
+  languages: GlossLanguage[],
+  note = '',
+): GlossaryLine {
   return {
     note,
     term: entry.term,
     kana: KANA_ONLY_PATTERN.test(entry.term) ? '' : entry.reading,
     romaji: romanizeReading(entry),
-    meaning: `${entry.zh.join('，')}\n${entry.en.join(', ')}`,
+    meaning: languages
+      .map((language) => entry[language].join(GLOSS_SEPARATORS[language]))
+      .join('\n'),
   };
 }

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { loadPhrases, PHRASE_CATEGORIES } from './content';
 import { getCategoryPhrases, getDailyPhrases } from './phrases';
