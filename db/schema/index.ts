@@ -1,1 +1,2 @@
+export * from './wordProgress';
 export * from './wrongQuestions';
