@@ -3,9 +3,13 @@ import type { Translation } from '../types';
 import account from './account';
 import common from './common';
 import errors from './errors';
+import match from './match';
+import photo from './photo';
 
 export default {
   account,
   common,
   errors,
+  match,
+  photo,
 } satisfies Translation<typeof en>;
