@@ -2,11 +2,15 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import account from './accountSlice';
 import drafts from './draftsSlice';
+import materials from './materialsSlice';
+import mistakes from './mistakesSlice';
 import settings from './settingsSlice';
 
 export const rootReducer = combineReducers({
   account,
   drafts,
+  materials,
+  mistakes,
   settings,
 });
 

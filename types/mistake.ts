@@ -1,5 +1,35 @@
+import type { Subject } from './curriculum';
+
 export const MISTAKE_REASONS = ['careless', 'concept', 'unknown'] as const;
 export type MistakeReason = (typeof MISTAKE_REASONS)[number];
 
 /** `latex` is bank text with formulas between dollar signs; `plain` is displayed as typed. */
 export type TextFormat = 'plain' | 'latex';
+
+export type ReviewResult = 'remembered' | 'forgot';
+
+/** A null or empty value matches every question. */
+export interface QuestionFilter {
+  subject: Subject | null;
+  tag: string | null;
+  mastery: number | null;
+  isDueOnly: boolean;
+  searchText: string;
+}
+
+export const EMPTY_QUESTION_FILTER: QuestionFilter = {
+  subject: null,
+  tag: null,
+  mastery: null,
+  isDueOnly: false,
+  searchText: '',
+};
+
+/** `inline` prints each answer under its question; `tearOff` prints them all after a tear line. */
+export const ANSWER_POSITIONS = ['none', 'inline', 'tearOff'] as const;
+
+export interface MistakePrintOptions {
+  answerPosition: (typeof ANSWER_POSITIONS)[number];
+  /** The number of dotted lines to write on under each question. */
+  workLineCount: number;
+}

@@ -7,6 +7,7 @@ export default {
   server_error: 'The service is unavailable right now. Please try again later.',
   unauthorized: 'Your sign-in has expired. Please sign in again.',
   rate_limited: 'Too many tries. Please wait a little and try again.',
+  too_many_questions: 'Up to 100 questions print at a time. Select fewer.',
   invalid_code: 'That code is wrong or has expired.',
   mail_failed: 'We could not send the email. Check the address and try again.',
   unreadable_image: 'This picture could not be opened. Try a JPEG or PNG.',

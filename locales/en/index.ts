@@ -3,6 +3,8 @@ import common from './common';
 import errors from './errors';
 import match from './match';
 import photo from './photo';
+import mistakes from './mistakes';
+import review from './review';
 
 export default {
   account,
@@ -10,4 +12,6 @@ export default {
   errors,
   match,
   photo,
+  mistakes,
+  review,
 };

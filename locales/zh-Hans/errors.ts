@@ -6,6 +6,7 @@ export default {
   server_error: '服务暂时不可用，请稍后再试。',
   unauthorized: '登录已过期，请重新登录。',
   rate_limited: '操作太频繁，请稍后再试。',
+  too_many_questions: '一次最多打印 100 道题，请少选一些。',
   invalid_code: '验证码不正确或已过期。',
   mail_failed: '邮件没有发出，请检查邮箱地址后重试。',
   unreadable_image: '这张图片打不开，请换一张 JPEG 或 PNG 图片。',
