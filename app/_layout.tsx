@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 
+import PrinterMonitor from '@/components/Printer/PrinterMonitor';
 import ToastHost from '@/components/ui/ToastHost';
 
 export { default as ErrorBoundary } from '@/components/CrashScreen';
@@ -12,6 +13,7 @@ export default function RootLayout() {
     <>
       <StatusBar style="dark" />
       <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
+      <PrinterMonitor />
       <ToastHost />
     </>
   );

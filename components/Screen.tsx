@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import PrinterChip from '@/components/Printer/PrinterChip';
 import Backdrop from '@/components/ui/Backdrop';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 import { colors, layout, radii, spacing } from '@/components/ui/theme';
@@ -41,6 +42,7 @@ export default function Screen({
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         <ScreenHeader title={title} onBack={isTab ? undefined : (onBack ?? navigateBack)}>
           {headerAction}
+          <PrinterChip />
         </ScreenHeader>
         <View style={[layout.fill, !footer && { marginBottom: bottomInset }]}>
           {isScrollable ? (

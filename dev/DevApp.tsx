@@ -1,7 +1,12 @@
 import AppRoot from '@/components/AppRoot';
 
 import { createDevServices } from './createDevServices';
+import DevPanelHost from './panel/DevPanelHost';
 
 export default function DevApp() {
-  return <AppRoot createServices={createDevServices} />;
+  return (
+    <DevPanelHost>
+      <AppRoot createServices={createDevServices} />
+    </DevPanelHost>
+  );
 }

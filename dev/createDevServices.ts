@@ -22,7 +22,7 @@ export function createDevServices(): Promise<AppServices> {
       require('./browser/createBrowserServices') as typeof import('./browser/createBrowserServices');
     return createBrowserServices(getApiUrl(location.href));
   }
-  const { createDeviceServices } =
-    require('@/services/device/createDeviceServices') as typeof import('@/services/device/createDeviceServices');
-  return createDeviceServices(getApiUrl(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`));
+  const { createPhoneServices } =
+    require('./createPhoneServices') as typeof import('./createPhoneServices');
+  return createPhoneServices(getApiUrl(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`));
 }

@@ -34,7 +34,7 @@ describe('connectPrinter', () => {
   it('rejects a cat printer that answers neither probe', async () => {
     const { printer, connectPrinter } = createPrinterFixture('GB02');
     printer.linkFaults.shouldDropNotification = () => true;
-    await expect(connectPrinter()).rejects.toMatchObject({ code: 'timeout' });
+    await expect(connectPrinter()).rejects.toMatchObject({ code: 'noResponse' });
   });
 
   it.each(['PT-210', 'T02'])('accepts a silent %s, with unknown status', async (name) => {

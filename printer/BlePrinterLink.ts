@@ -25,8 +25,7 @@ export class BlePrinterLink implements PrinterLink {
   private connection: BleConnection | null = null;
   private session: PrinterSession | null = null;
   private publishedStatus: PrinterStatus | null = null;
-  /** Incremented to invalidate a connection attempt that is in progress. */
-  private connectionGeneration = 0;
+  private connectionAttempt: AbortController | null = null;
   private transfer: JobTransfer | null = null;
   private finishScan: (() => void) | null = null;
 
@@ -73,15 +72,17 @@ export class BlePrinterLink implements PrinterLink {
 
   connectPrinter(printer: PrinterIdentity): Promise<PrinterIdentity> {
     this.disconnectPrinter();
-    const generation = this.connectionGeneration;
+    this.connectionAttempt = new AbortController();
+    const { signal } = this.connectionAttempt;
     const throwIfCancelled = () => {
-      if (generation === this.connectionGeneration) return;
+      if (!signal.aborted) return;
       throw new PrinterError('cancelled', `The connection to ${printer.id} was cancelled.`);
     };
     return this.mutex.runExclusive(async () => {
       try {
         throwIfCancelled();
-        this.connection = await this.transport.connect(printer.id, () => this.handleDisconnect());
+        const onDisconnect = () => this.handleDisconnect();
+        this.connection = await this.transport.connect(printer.id, onDisconnect, signal);
         throwIfCancelled();
         const family = await this.probeFamily(printer);
         const session = this.requireSession();
@@ -97,7 +98,7 @@ export class BlePrinterLink implements PrinterLink {
   }
 
   disconnectPrinter(): void {
-    this.connectionGeneration++;
+    this.connectionAttempt?.abort();
     this.connection?.disconnect();
   }
 
@@ -145,7 +146,7 @@ export class BlePrinterLink implements PrinterLink {
       session.close();
     }
     throw hasMatchingService
-      ? new PrinterError('timeout', `"${name}" did not answer the ${family} probe.`)
+      ? new PrinterError('noResponse', `"${name}" did not answer the ${family} probe.`)
       : new PrinterError('protocolMismatch', `"${name}" lacks the ${family} GATT service.`);
   }
 

@@ -44,8 +44,8 @@ export interface BleTransport {
     onAdvertisement: (advertisement: BleAdvertisement) => void,
     onError: (error: Error) => void,
   ): () => void;
-  /** `onDisconnect` is called once, whichever side closes the connection. */
-  connect(deviceId: string, onDisconnect: () => void): Promise<BleConnection>;
+  /** `onDisconnect` is called once, whichever side closes the link. `signal` ends the attempt. */
+  connect(deviceId: string, onDisconnect: () => void, signal?: AbortSignal): Promise<BleConnection>;
 }
 
 /** Expands a 16-bit UUID with the Bluetooth base UUID. */

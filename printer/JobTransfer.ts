@@ -1,6 +1,6 @@
 import type { PrinterErrorCode } from '@/types/printer';
 
-import { getErrorCode, PrinterError } from './PrinterError';
+import { getPrinterErrorCode, PrinterError } from './PrinterError';
 import type { RasterJob, RasterPacket } from './PrinterProtocol';
 import {
   type EventOfType,
@@ -107,7 +107,7 @@ export class JobTransfer {
   /** Waits for the rows of an earlier job to leave the printer's buffer. */
   async requireIdle(statusQuery: Uint8Array): Promise<void> {
     if (await this.waitUntilIdle(statusQuery, STALL_TIMEOUT_MS)) return;
-    throw new PrinterError('timeout', `No idle status within ${STALL_TIMEOUT_MS} ms.`);
+    throw new PrinterError('noResponse', `No idle status within ${STALL_TIMEOUT_MS} ms.`);
   }
 
   /** Writes `endCommand` and returns whether the printer then reported completion. */
@@ -132,7 +132,7 @@ export class JobTransfer {
     await session.sleep(flowControl.scheduleChunk(chunk));
     const canProceed = () =>
       this.isInterrupted() || (!flowControl.isPaused && flowControl.hasCredit());
-    if (!(await session.waitUntil(canProceed, STALL_TIMEOUT_MS))) this.interrupt('timeout');
+    if (!(await session.waitUntil(canProceed, STALL_TIMEOUT_MS))) this.interrupt('noResponse');
     // Without an abort command the connection is closed, so the open packet need not be completed.
     if (!session.protocol.abortJob) this.throwIfInterrupted();
     await session.writeChunk(chunk.bytes, 'raster');
@@ -157,7 +157,7 @@ export class JobTransfer {
     }
     try {
       await session.protocol.abortJob(session);
-      if (!['timeout', 'rejected'].includes(getErrorCode(error))) return error;
+      if (!['noResponse', 'rejected'].includes(getPrinterErrorCode(error))) return error;
       // A printer that stalls or rejects a job usually has a fault that it did not announce.
       if (!(await session.protocol.queryStatus(session))) session.disconnect();
       const fault = getFault(session.status);

@@ -11,6 +11,8 @@ export class PrinterError extends Error {
   }
 }
 
-export function getErrorCode(error: unknown): PrinterErrorCode {
-  return error instanceof PrinterError ? error.code : 'unknown';
+/** Returns the code of a `PrinterError` or of its serialized form, and `unknown` for other errors. */
+export function getPrinterErrorCode(error: unknown): PrinterErrorCode {
+  const { name, code } = (error ?? {}) as Partial<PrinterError>;
+  return name === 'PrinterError' && code ? code : 'unknown';
 }

@@ -5,6 +5,9 @@ import type { PrinterStatus } from '@/types/printer';
 import type { JobTransfer } from './JobTransfer';
 import type { PrinterSession } from './PrinterSession';
 
+/** 240 rows, which fit the one-byte argument of the PeriPage feed command. */
+export const MAX_FEED_LENGTH_MM = 30;
+
 export type PrinterEvent =
   | { type: 'status'; status: Partial<PrinterStatus> }
   | { type: 'reply'; bytes: Uint8Array }

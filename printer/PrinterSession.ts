@@ -141,7 +141,7 @@ export class PrinterSession {
 
   private async requireCondition(condition: () => boolean, timeoutMs: number, name: string) {
     if (await this.waitUntil(condition, timeoutMs)) return;
-    const error = new PrinterError('timeout', `No ${name} within ${timeoutMs} ms.`);
+    const error = new PrinterError('noResponse', `No ${name} within ${timeoutMs} ms.`);
     this.disconnect(error);
     throw error;
   }

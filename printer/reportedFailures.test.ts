@@ -153,7 +153,7 @@ it('react-native-ble-plx#1289: fails a job 5 s after a write hangs', async () =>
   const { clock, printer, printBitmap } = await createConnectedFixture('MX10');
   const startTimeMs = clock.getTimeMs();
   printer.linkFaults.shouldHangNextWrite = true;
-  await expect(printBitmap(BITMAP)).rejects.toMatchObject({ code: 'timeout' });
+  await expect(printBitmap(BITMAP)).rejects.toMatchObject({ code: 'noResponse' });
   expect(clock.getTimeMs() - startTimeMs).toBe(5000);
 });
 

@@ -8,12 +8,15 @@ import { showErrorToast } from '@/utils/toast';
 
 import { expireSession, selectIsSignedIn } from './accountSlice';
 import type { AppDispatch } from './createAppThunk';
+import { registerPrinterListeners } from './printerListeners';
 import type { RootState } from './rootReducer';
 
 export type StartListening = TypedStartListening<RootState, AppDispatch, AppServices>;
 
 /** Registers the side effects that follow an action or a state change. */
 export function registerListeners(startListening: StartListening): void {
+  registerPrinterListeners(startListening);
+
   startListening({
     predicate: (_action, state, previousState) =>
       state.settings.language !== previousState.settings.language,

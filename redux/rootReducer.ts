@@ -4,6 +4,9 @@ import account from './accountSlice';
 import drafts from './draftsSlice';
 import materials from './materialsSlice';
 import mistakes from './mistakesSlice';
+import printer from './printerSlice';
+import printQueue from './printQueueSlice';
+import savedPrinters from './savedPrintersSlice';
 import settings from './settingsSlice';
 
 export const rootReducer = combineReducers({
@@ -11,10 +14,18 @@ export const rootReducer = combineReducers({
   drafts,
   materials,
   mistakes,
+  printer,
+  printQueue,
+  savedPrinters,
   settings,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;
 
 /** The slices that are kept in AsyncStorage between launches. */
-export const PERSISTED_SLICES: (keyof RootState)[] = ['account', 'drafts', 'settings'];
+export const PERSISTED_SLICES: (keyof RootState)[] = [
+  'account',
+  'drafts',
+  'savedPrinters',
+  'settings',
+];

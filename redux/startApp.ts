@@ -1,6 +1,7 @@
 import type { AppServices } from '@/services/types';
 
 import { selectIsSignedIn } from './accountSlice';
+import { startPrinting } from './printerListeners';
 import { createAppStore, type AppStore } from './store';
 
 /** Creates the store and does the work that must precede the first screen. */
@@ -8,5 +9,6 @@ export async function startApp(services: AppServices): Promise<AppStore> {
   const store = await createAppStore(services);
   // The iOS keychain outlives an uninstall.
   if (!selectIsSignedIn(store.getState())) await services.tokenStore.deleteToken();
+  await startPrinting(store.dispatch, services.printerLink);
   return store;
 }

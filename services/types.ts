@@ -1,5 +1,6 @@
 import type { BankApi } from '@/api/bankApi';
 import type { AppDatabase } from '@/db/database';
+import type { PrinterLink } from '@/printer/PrinterLink';
 import type { RasterContext } from '@/raster/rasterContext';
 
 /** Files of the app. A `path` is relative to the document directory, which moves on iOS updates. */
@@ -34,6 +35,8 @@ export interface TextRecognizer {
 export interface SystemService {
   isOnline: () => Promise<boolean>;
   openAppSettings: () => Promise<void>;
+  openBluetoothSettings: () => Promise<void>;
+  openLocationSettings: () => Promise<void>;
   shareImage: (pngUri: string) => Promise<void>;
 }
 
@@ -42,6 +45,7 @@ export interface AppServices {
   bankApi: BankApi;
   database: AppDatabase;
   fileStore: FileStore;
+  printerLink: PrinterLink;
   raster: RasterContext;
   system: SystemService;
   textRecognizer: TextRecognizer;

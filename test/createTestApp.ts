@@ -9,6 +9,7 @@ import { createTestDatabase } from './createTestDatabase';
 import { FAKE_SIGN_IN_CODE, FakeBankApi } from './FakeBankApi';
 import { MemoryFileStore } from './MemoryFileStore';
 import { createNodeRasterContext } from './nodeRasterContext';
+import { createPrinterFixture } from './printer/printerFixture';
 
 /** Creates real SQLite and Skia, and an in-memory fake of every other service. */
 export async function createTestServices() {
@@ -17,10 +18,13 @@ export async function createTestServices() {
     bankApi: new FakeBankApi(),
     database: await createTestDatabase(),
     fileStore,
+    printerLink: createPrinterFixture('X6h').link,
     raster: await createNodeRasterContext(fileStore.readBytes),
     system: {
       isOnline: jest.fn(() => Promise.resolve(true)),
       openAppSettings: jest.fn(() => Promise.resolve()),
+      openBluetoothSettings: jest.fn(() => Promise.resolve()),
+      openLocationSettings: jest.fn(() => Promise.resolve()),
       shareImage: jest.fn(() => Promise.resolve()),
     },
     textRecognizer: { recognizeText: jest.fn(() => Promise.resolve('')) },

@@ -1,8 +1,14 @@
 export const PRINTER_FAMILIES = ['cat', 'mxw01', 'phomemo', 'peripage', 'lxD02', 'escPos'] as const;
 export type PrinterFamily = (typeof PRINTER_FAMILIES)[number];
 
-/** A condition of the phone that prevents scanning or connecting. */
-export type BluetoothProblem = 'poweredOff' | 'permissionDenied' | 'locationOff' | 'unsupported';
+/** Conditions of the phone that prevent scanning or connecting. */
+export const BLUETOOTH_PROBLEMS = [
+  'poweredOff',
+  'permissionDenied',
+  'locationOff',
+  'unsupported',
+] as const;
+export type BluetoothProblem = (typeof BLUETOOTH_PROBLEMS)[number];
 
 /** A condition of the printer that prevents printing. */
 export type PrinterFault = 'outOfPaper' | 'coverOpen' | 'overheated' | 'lowBattery';
@@ -17,7 +23,7 @@ export type PrinterErrorCode =
   | 'mtuTooSmall'
   | 'protocolMismatch'
   | 'rejected'
-  | 'timeout'
+  | 'noResponse'
   | 'unknown';
 
 /** What a printer has reported. `null` means that it has not reported the value. */

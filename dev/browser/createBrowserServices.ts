@@ -1,8 +1,11 @@
 import { createBankApi } from '@/api/bankApi';
 import { openDatabase } from '@/db/openDatabase';
+import { BlePrinterLink } from '@/printer/BlePrinterLink';
 import type { AppServices } from '@/services/types';
 
 import { createBrowserRasterContext } from '../createBrowserRasterContext';
+import { devTransport } from '../printer/devTransport';
+import { scaledClock } from '../printer/scaledClock';
 import { browserSystem } from './browserSystem';
 import { browserTokenStore } from './browserTokenStore';
 import { createBrowserFileStore } from './createBrowserFileStore';
@@ -14,6 +17,7 @@ export async function createBrowserServices(apiUrl: string): Promise<AppServices
     bankApi: createBankApi(apiUrl, browserTokenStore.getToken),
     database: await openDatabase(),
     fileStore,
+    printerLink: new BlePrinterLink(devTransport, scaledClock),
     raster: createBrowserRasterContext(fileStore.readBytes),
     system: browserSystem,
     textRecognizer: tesseractTextRecognizer,

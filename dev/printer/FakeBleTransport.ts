@@ -14,9 +14,15 @@ export class FakeBleTransport implements BleTransport {
   private readonly stateListeners = new Set<() => void>();
 
   constructor(
-    public printers: FakePrinter[],
+    readonly printers: FakePrinter[],
     private readonly clock: Clock,
   ) {}
+
+  getPrinter(name: string): FakePrinter {
+    const printer = this.printers.find((candidate) => candidate.name === name);
+    if (!printer) throw new Error(`No fake printer is named "${name}".`);
+    return printer;
+  }
 
   setProblem(problem: BluetoothProblem | null): void {
     this.problem = problem;

@@ -23,6 +23,7 @@ import {
 export interface FakePrinterOptions {
   name: string;
   family: PrinterFamily;
+  isPoweredOn?: boolean;
   mtu?: number;
   rssi?: number;
   /** Defaults to the speed that was measured on an MX10. */
@@ -91,6 +92,7 @@ export class FakePrinter implements FirmwareHost {
     const { name, family, mtu = 185, rssi = -52, rowDurationMs = 24, writeLatencyMs = 0 } = options;
     this.name = name;
     this.mtu = mtu;
+    this.condition.isPoweredOn = options.isPoweredOn ?? true;
     this.writeLatencyMs = writeLatencyMs;
     this.model = FAKE_MODELS[family];
     const manufacturerData = new Uint8Array(0);
@@ -116,6 +118,10 @@ export class FakePrinter implements FirmwareHost {
     this.connection?.firmware.handleConditionChange?.();
     this.engine.isStopped = isPaperOut || isCoverOpen || isOverheated;
     if (this.engine.isStopped) this.engine.abortJobs();
+  }
+
+  isConnected(): boolean {
+    return this.connection !== null;
   }
 
   connect(onDisconnect: () => void): BleConnection {

@@ -5,6 +5,8 @@ import match from './match';
 import photo from './photo';
 import mistakes from './mistakes';
 import review from './review';
+import printer from './printer';
+import printerErrors from './printerErrors';
 
 export default {
   account,
@@ -14,4 +16,6 @@ export default {
   photo,
   mistakes,
   review,
+  printer,
+  printerErrors,
 };

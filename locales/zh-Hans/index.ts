@@ -7,6 +7,8 @@ import match from './match';
 import photo from './photo';
 import mistakes from './mistakes';
 import review from './review';
+import printer from './printer';
+import printerErrors from './printerErrors';
 
 export default {
   account,
@@ -16,4 +18,6 @@ export default {
   photo,
   mistakes,
   review,
+  printer,
+  printerErrors,
 } satisfies Translation<typeof en>;

@@ -55,7 +55,7 @@ async function requestPrint(transfer: JobTransfer, rowCount: number): Promise<vo
   const request = encodeFrame(PREFIX, Command.printRequest, payload);
   for (let attemptCount = 1; ; attemptCount++) {
     const reply = await transfer.requestEvent(request, 'reply', PRINT_REQUEST_TIMEOUT_MS);
-    if (!reply) throw new PrinterError('timeout', 'The print request was not answered.');
+    if (!reply) throw new PrinterError('noResponse', 'The print request was not answered.');
     const [result] = reply.bytes;
     if (result === PrintRequestResult.accepted) return;
     if (result !== PrintRequestResult.busy || attemptCount === MAX_PRINT_REQUEST_COUNT) {

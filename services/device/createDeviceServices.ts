@@ -1,7 +1,9 @@
 import { createBankApi } from '@/api/bankApi';
 import { openDatabase } from '@/db/openDatabase';
+import { BlePrinterLink } from '@/printer/BlePrinterLink';
 
 import type { AppServices } from '../types';
+import { BlePlxTransport } from './bluetooth/BlePlxTransport';
 import { createDeviceRasterContext } from './createDeviceRasterContext';
 import { deviceFileStore } from './deviceFileStore';
 import { deviceSystem } from './deviceSystem';
@@ -13,6 +15,7 @@ export async function createDeviceServices(apiUrl: string): Promise<AppServices>
     bankApi: createBankApi(apiUrl, secureTokenStore.getToken),
     database: await openDatabase(),
     fileStore: deviceFileStore,
+    printerLink: new BlePrinterLink(new BlePlxTransport()),
     raster: createDeviceRasterContext(deviceFileStore.readBytes),
     system: deviceSystem,
     textRecognizer: mlKitTextRecognizer,

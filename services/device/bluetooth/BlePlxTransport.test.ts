@@ -109,6 +109,15 @@ describe('connection', () => {
     await expect(openConnection()).rejects.toMatchObject({ code: 'deviceNotFound' });
   });
 
+  it('cancels a pending attempt when its signal aborts', async () => {
+    nativeModule.connectToDevice.mockReturnValue(new Promise(() => undefined));
+    const controller = new AbortController();
+    void new BlePlxTransport().connect(NATIVE_DEVICE.id, jest.fn(), controller.signal);
+    await setImmediate();
+    controller.abort();
+    expect(nativeModule.cancelDeviceConnection).toHaveBeenCalledWith(NATIVE_DEVICE.id);
+  });
+
   it('releases the device when discovery fails', async () => {
     nativeModule.servicesForDevice.mockRejectedValue(new Error(encodeNativeError(300)));
     await expect(openConnection()).rejects.toMatchObject({ code: 'connectionFailed' });

@@ -69,10 +69,16 @@ export class BlePlxTransport implements BleTransport {
     return () => void manager.stopDeviceScan().catch(reportError);
   }
 
-  async connect(deviceId: string, onDisconnect: () => void): Promise<BleConnection> {
+  async connect(
+    deviceId: string,
+    onDisconnect: () => void,
+    signal?: AbortSignal,
+  ): Promise<BleConnection> {
     const manager = this.getManager();
     // Otherwise the previous link's disconnection event could close the new one.
     await this.lastConnection?.pendingDisconnect;
+    const cancelAttempt = () => void Promise.allSettled([manager.cancelDeviceConnection(deviceId)]);
+    signal?.addEventListener('abort', cancelAttempt);
     try {
       const device = await manager.connectToDevice(deviceId, { timeout: CONNECTION_TIMEOUT_MS });
       const connection = new BlePlxConnection(manager, device, onDisconnect);
@@ -81,6 +87,8 @@ export class BlePlxTransport implements BleTransport {
       return connection;
     } catch (error) {
       throw convertBleError(error, 'connectionFailed');
+    } finally {
+      signal?.removeEventListener('abort', cancelAttempt);
     }
   }
 

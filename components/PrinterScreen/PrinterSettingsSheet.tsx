@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import BottomSheet from '@/components/ui/BottomSheet';
+import Button from '@/components/ui/Button';
+import ConfirmSheet from '@/components/ui/ConfirmSheet';
+import Stepper from '@/components/ui/Stepper';
+import { useAppDispatch } from '@/hooks/redux';
+import { useServices } from '@/hooks/useServices';
+import { MAX_FEED_LENGTH_MM } from '@/printer/PrinterProtocol';
+import { renderStrip } from '@/raster/renderStrip';
+import { enqueuePrintJobs } from '@/redux/printQueueSlice';
+import {
+  forgetPrinter,
+  type SavedPrinter,
+  updatePrinterSettings,
+} from '@/redux/savedPrintersSlice';
+import { buildTestPageStrip } from '@/stripBuilders/buildTestPageStrip';
+
+/** The coarsest feed unit among the protocols. */
+const FEED_STEP_MM = 2;
+
+interface PrinterSettingsSheetProps {
+  printer: SavedPrinter;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export default function PrinterSettingsSheet({
+  printer,
+  isVisible,
+  onClose,
+}: PrinterSettingsSheetProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { raster } = useServices();
+  const [isConfirmVisible, setIsConfirmVisible] = useState(false);
+  const name = printer.name || t('printer.unnamed');
+  const feedText = t('common.lengthMm', { lengthMm: printer.feedLengthMm });
+
+  async function handleTestPage() {
+    const title = t('printer.testPage.title');
+    const document = buildTestPageStrip({
+      title,
+      fields: [
+        [t('printer.title'), name],
+        [t('printer.density'), t(`printer.densities.level${printer.density}`)],
+        [t('printer.settings.feed'), feedText],
+      ],
+      footer: t('printer.testPage.footer'),
+    });
+    const bitmaps = await renderStrip(raster, document);
+    await dispatch(
+      enqueuePrintJobs({
+        title,
+        sourceType: 'text',
+        bitmaps,
+        density: printer.density,
+        copyCount: 1,
+      }),
+    ).unwrap();
+    onClose();
+  }
+
+  return (
+    <BottomSheet title={t('printer.settings.title')} isVisible={isVisible} onClose={onClose}>
+      <Stepper
+        label={t('printer.settings.feed')}
+        description={t('printer.settings.feedDescription')}
+        value={printer.feedLengthMm}
+        valueText={feedText}
+        min={0}
+        max={MAX_FEED_LENGTH_MM}
+        step={FEED_STEP_MM}
+        onChange={(feedLengthMm) => dispatch(updatePrinterSettings({ feedLengthMm }))}
+      />
+      <Button label={t('printer.testPage.print')} icon="printer" onPress={handleTestPage} />
+      <Button
+        label={t('printer.settings.forget')}
+        variant="dangerText"
+        onPress={() => setIsConfirmVisible(true)}
+      />
+      <ConfirmSheet
+        title={t('printer.settings.forgetTitle', { name })}
+        message={t('printer.settings.forgetMessage')}
+        confirmLabel={t('printer.settings.forgetConfirm')}
+        isVisible={isConfirmVisible}
+        onConfirm={() => dispatch(forgetPrinter())}
+        onClose={() => setIsConfirmVisible(false)}
+      />
+    </BottomSheet>
+  );
+}
