@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 
 import PrinterMonitor from '@/components/Printer/PrinterMonitor';
 import ToastHost from '@/components/ui/ToastHost';
+import ViewCaptureProvider from '@/components/ViewCapture/ViewCaptureProvider';
 
 export { default as ErrorBoundary } from '@/components/CrashScreen';
 
@@ -10,11 +11,11 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout() {
   return (
-    <>
+    <ViewCaptureProvider>
       <StatusBar style="dark" />
       <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
       <PrinterMonitor />
       <ToastHost />
-    </>
+    </ViewCaptureProvider>
   );
 }
