@@ -8,6 +8,7 @@ import printer from './printerSlice';
 import printQueue from './printQueueSlice';
 import savedPrinters from './savedPrintersSlice';
 import settings from './settingsSlice';
+import tools from './toolsSlice';
 
 export const rootReducer = combineReducers({
   account,
@@ -18,6 +19,7 @@ export const rootReducer = combineReducers({
   printQueue,
   savedPrinters,
   settings,
+  tools,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -28,4 +30,5 @@ export const PERSISTED_SLICES: (keyof RootState)[] = [
   'drafts',
   'savedPrinters',
   'settings',
+  'tools',
 ];

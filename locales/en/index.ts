@@ -7,6 +7,7 @@ import mistakes from './mistakes';
 import review from './review';
 import printer from './printer';
 import printerErrors from './printerErrors';
+import tools from './tools';
 
 export default {
   account,
@@ -18,4 +19,5 @@ export default {
   review,
   printer,
   printerErrors,
+  tools,
 };

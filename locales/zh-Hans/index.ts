@@ -9,6 +9,7 @@ import mistakes from './mistakes';
 import review from './review';
 import printer from './printer';
 import printerErrors from './printerErrors';
+import tools from './tools';
 
 export default {
   account,
@@ -20,4 +21,5 @@ export default {
   review,
   printer,
   printerErrors,
+  tools,
 } satisfies Translation<typeof en>;
