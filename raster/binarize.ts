@@ -9,9 +9,14 @@ import { BYTES_PER_ROW, STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
  */
 export type Binarizer = (gray: Uint8Array, bits: Uint8Array) => void;
 
+/** Views pixels four at a time. Every supported CPU puts the first in the lowest byte. */
+function getWords(gray: Uint8Array): Int32Array {
+  return new Int32Array(gray.buffer, gray.byteOffset, gray.length / 4);
+}
+
 /** Blackens luma under 160 rather than 128, which keeps the thin strokes of small text. */
 function applyThreshold(gray: Uint8Array, bits: Uint8Array): void {
-  const words = new Int32Array(gray.buffer, gray.byteOffset, gray.length / 4);
+  const words = getWords(gray);
   const byteCount = bits.length;
   for (let byteIndex = 0, wordIndex = 0; byteIndex < byteCount; byteIndex++) {
     const left = words[wordIndex++];
@@ -23,36 +28,55 @@ function applyThreshold(gray: Uint8Array, bits: Uint8Array): void {
     // A luma byte is at least 160 when its bit 7 is set together with bit 6 or bit 5.
     const leftFlags = (left & ((left << 1) | (left << 2)) & 0x80808080) >>> 3;
     const rightFlags = (right & ((right << 1) | (right << 2)) & 0x80808080) >>> 7;
-    // The words are little-endian: byte k holds the flags of pixels k and k + 4.
+    // Byte k holds the flags of pixels k and k + 4.
     const flags = leftFlags | rightFlags;
     bits[byteIndex] = ~((flags << 3) | (flags >> 6) | (flags >> 15) | (flags >> 24));
   }
 }
 
-/** `errors[x + 1]` holds the sixteenths of error that the previous row passes to column x. */
+/**
+ * Dithers four pixels (a, b, c, d) per step, because reading a typed array is the slowest part.
+ * `errors[x + 1]` holds the sixteenths of error that the previous row passes to column x.
+ */
 function applyFloydSteinberg(gray: Uint8Array, bits: Uint8Array, errors: number[]): void {
   const width = STRIP_WIDTH_DOTS;
-  const pixelCount = gray.length;
-  for (let pixelIndex = 0, byteIndex = 0; pixelIndex < pixelCount;) {
-    let error = 0;
-    let belowLeft = 0;
+  const words = getWords(gray);
+  for (let wordIndex = 0, byteIndex = 0; wordIndex < words.length;) {
+    let c = 0;
+    let d = 0;
+    // The leading 1 reaches bit 8 after eight pixels.
+    let byte = 1;
     for (let x = 0; x < width;) {
-      // The leading 1 reaches bit 8 after eight pixels.
-      let byte = 1;
-      while (byte < 256) {
-        const leftError = error;
-        const nextX = x + 1;
-        error = gray[pixelIndex++] + ((errors[nextX] + 7 * leftError + 8) >> 4);
-        byte += byte;
-        if (error < 128) byte++;
-        else error -= 255;
-        errors[x] = belowLeft + 3 * error;
-        belowLeft = leftError + 5 * error;
-        x = nextX;
+      const word = words[wordIndex++];
+      byte *= 16;
+
+      let a = (word & 255) + (errors[x + 1] + 7 * d) * 0.0625;
+      if (a < 128) byte += 8;
+      else a -= 255;
+      errors[x] = c + 5 * d + 3 * a;
+
+      let b = ((word >> 8) & 255) + (errors[x + 2] + 7 * a) * 0.0625;
+      if (b < 128) byte += 4;
+      else b -= 255;
+      errors[x + 1] = d + 5 * a + 3 * b;
+
+      c = ((word >> 16) & 255) + (errors[x + 3] + 7 * b) * 0.0625;
+      if (c < 128) byte += 2;
+      else c -= 255;
+      errors[x + 2] = a + 5 * b + 3 * c;
+
+      d = (word >>> 24) + (errors[x + 4] + 7 * c) * 0.0625;
+      if (d < 128) byte += 1;
+      else d -= 255;
+      errors[x + 3] = b + 5 * c + 3 * d;
+
+      x += 4;
+      if (byte > 255) {
+        bits[byteIndex++] = byte;
+        byte = 1;
       }
-      bits[byteIndex++] = byte;
     }
-    errors[width] = belowLeft;
+    errors[width] = c + 5 * d;
   }
 }
 

@@ -24,13 +24,18 @@ export function countRows(bitmaps: MonoBitmap[]): number {
   return bitmaps.reduce((rowCount, bitmap) => rowCount + bitmap.rowCount, 0);
 }
 
+/** The four luma bytes of each group of four dots. */
+const LUMA_WORDS = new Int32Array(
+  new Uint8Array(64).map((_, index) => ((index >> 2) & (8 >> (index & 3)) ? 0 : 255)).buffer,
+);
+
 /** Expands a bitmap to one byte per dot: 0 for black and 255 for white. */
 export function unpackBitmap({ bytes }: MonoBitmap): Uint8Array {
-  const gray = new Uint8Array(bytes.length * 8).fill(255);
-  for (let index = 0; index < bytes.length; index++) {
-    for (let bits = bytes[index], offset = index * 8 + 7; bits !== 0; bits >>= 1, offset--) {
-      if (bits & 1) gray[offset] = 0;
-    }
+  const words = new Int32Array(bytes.length * 2);
+  for (let index = 0, byteCount = bytes.length; index < byteCount; index++) {
+    const byte = bytes[index];
+    words[2 * index] = LUMA_WORDS[byte >> 4];
+    words[2 * index + 1] = LUMA_WORDS[byte & 15];
   }
-  return gray;
+  return new Uint8Array(words.buffer);
 }

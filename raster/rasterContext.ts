@@ -1,6 +1,8 @@
 import type * as SkiaModule from '@shopify/react-native-skia';
 import type { AlphaType, ColorType, SkImage, SkSurface } from '@shopify/react-native-skia';
 
+import { AppError } from '@/utils/errors';
+
 import { createFontLibrary, type FontFamily, type FontLibrary } from './text/fontLibrary';
 
 export type SkiaApi = typeof SkiaModule.Skia;
@@ -50,11 +52,13 @@ export interface RasterContext {
   loadImage: (uri: string) => Promise<SkImage>;
 }
 
-export class UnreadableImageError extends Error {
-  override name = 'UnreadableImageError';
-
+export class UnreadableImageError extends AppError {
   constructor(uri: string, options?: ErrorOptions) {
-    super(`Cannot read or decode the image at uri ${uri.slice(0, 200)}`, options);
+    super(
+      'unreadable_image',
+      `Cannot read or decode the image at uri ${uri.slice(0, 200)}`,
+      options,
+    );
   }
 }
 

@@ -3,7 +3,7 @@ import { openDatabase } from '@/db/openDatabase';
 import { BlePrinterLink } from '@/printer/BlePrinterLink';
 import type { AppServices } from '@/services/types';
 
-import { createBrowserRasterContext } from '../createBrowserRasterContext';
+import { createBrowserRasterContext } from './createBrowserRasterContext';
 import { devTransport } from '../printer/devTransport';
 import { scaledClock } from '../printer/scaledClock';
 import { browserSystem } from './browserSystem';

@@ -29,7 +29,9 @@ const PACKAGES = [
 ];
 
 /** Commands that school question banks use and MathJax does not define. */
-const MACROS = {};
+const MACROS = {
+  textcircled: [String.raw`{\bigcirc\mkern-13.5mu{#1}\mkern4.5mu}`, 1],
+};
 
 /** The height of "x" in the TeX font, in em. */
 const X_HEIGHT = 0.442;

@@ -1,6 +1,6 @@
 import * as skiaModule from '@shopify/react-native-skia';
 
-import { createCanvasKitRasterContext } from './createCanvasKitRasterContext';
+import { createCanvasKitRasterContext } from '../createCanvasKitRasterContext';
 
 import type { RasterContext } from '@/raster/rasterContext';
 import { getFontUri } from '@/services/fontAssets';
