@@ -30,6 +30,7 @@ module.exports = {
     'expo-router',
     'expo-sqlite',
     'expo-font',
+    './plugins/withoutPushEntitlement',
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -9,12 +9,15 @@ import { showErrorToast } from '@/utils/toast';
 import { expireSession, selectIsSignedIn } from './accountSlice';
 import type { AppDispatch } from './createAppThunk';
 import { registerPrinterListeners } from './printerListeners';
+import { registerReminderListener } from './reminderListener';
 import type { RootState } from './rootReducer';
 
 export type StartListening = TypedStartListening<RootState, AppDispatch, AppServices>;
 
 /** Registers the side effects that follow an action or a state change. */
 export function registerListeners(startListening: StartListening): void {
+  registerReminderListener(startListening);
+
   registerPrinterListeners(startListening);
 
   startListening({

@@ -40,6 +40,23 @@ export interface SystemService {
   shareImage: (pngUri: string) => Promise<void>;
 }
 
+export interface DailyReminder {
+  hour: number;
+  minute: number;
+  title: string;
+  body: string;
+}
+
+/** One local notification that repeats every day. */
+export interface ReminderService {
+  hasPermission: () => Promise<boolean>;
+  /** Returns whether the permission is granted. */
+  requestPermission: () => Promise<boolean>;
+  /** Replaces the scheduled reminder. */
+  scheduleReminder: (reminder: DailyReminder) => Promise<void>;
+  cancelReminder: () => Promise<void>;
+}
+
 /** Everything that an entry point hands to the app. */
 export interface AppServices {
   bankApi: BankApi;
@@ -47,6 +64,7 @@ export interface AppServices {
   fileStore: FileStore;
   printerLink: PrinterLink;
   raster: RasterContext;
+  reminders: ReminderService;
   system: SystemService;
   textRecognizer: TextRecognizer;
   tokenStore: TokenStore;

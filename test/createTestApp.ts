@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { FakeReminders } from '@/dev/FakeReminders';
 import { signIn } from '@/redux/accountSlice';
 import { startApp } from '@/redux/startApp';
 import type { AppServices } from '@/services/types';
@@ -20,6 +21,7 @@ export async function createTestServices() {
     fileStore,
     printerLink: createPrinterFixture('X6h').link,
     raster: await createNodeRasterContext(fileStore.readBytes),
+    reminders: new FakeReminders(),
     system: {
       isOnline: jest.fn(() => Promise.resolve(true)),
       openAppSettings: jest.fn(() => Promise.resolve()),

@@ -4,8 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon, { type IconName } from '@/components/ui/Icon';
 import { colors } from '@/components/ui/theme';
+import { getReviewSummary } from '@/db/reviewPlan';
+import { useNotebookQuery } from '@/hooks/useNotebookQuery';
 
 const TAB_BAR_HEIGHT = 58;
+const MAX_BADGE_COUNT = 99;
 
 function createTabOptions(title: string, icon: IconName, focusedIcon: IconName) {
   return {
@@ -24,6 +27,17 @@ function createTabOptions(title: string, icon: IconName, focusedIcon: IconName) 
 export default function TabsLayout() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const dueCount = useNotebookQuery(getReviewSummary).value?.dueCount ?? 0;
+
+  function addDueBadge(options: ReturnType<typeof createTabOptions>) {
+    if (dueCount === 0) return options;
+    return {
+      ...options,
+      tabBarBadge: dueCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : dueCount,
+      tabBarAccessibilityLabel: `${options.title}, ${t('review.summary.due', { count: dueCount })}`,
+    };
+  }
+
   return (
     <Tabs
       backBehavior="history"
@@ -31,6 +45,7 @@ export default function TabsLayout() {
         headerShown: false,
         tabBarActiveTintColor: colors.actionText,
         tabBarInactiveTintColor: colors.secondaryText,
+        tabBarBadgeStyle: { end: -10, fontSize: 12, backgroundColor: colors.action },
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, borderColor: colors.border },
@@ -38,7 +53,7 @@ export default function TabsLayout() {
     >
       <Tabs.Screen
         name="study"
-        options={createTabOptions(t('common.tabs.study'), 'school-outline', 'school')}
+        options={addDueBadge(createTabOptions(t('common.tabs.study'), 'school-outline', 'school'))}
       />
       <Tabs.Screen
         name="tools"
@@ -46,10 +61,8 @@ export default function TabsLayout() {
       />
       <Tabs.Screen
         name="index"
-        options={createTabOptions(
-          t('common.tabs.mistakes'),
-          'notebook-edit-outline',
-          'notebook-edit',
+        options={addDueBadge(
+          createTabOptions(t('common.tabs.mistakes'), 'notebook-edit-outline', 'notebook-edit'),
         )}
       />
       <Tabs.Screen

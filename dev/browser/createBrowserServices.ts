@@ -6,6 +6,7 @@ import type { AppServices } from '@/services/types';
 import { createBrowserRasterContext } from './createBrowserRasterContext';
 import { devTransport } from '../printer/devTransport';
 import { scaledClock } from '../printer/scaledClock';
+import { FakeReminders } from '../FakeReminders';
 import { browserSystem } from './browserSystem';
 import { browserTokenStore } from './browserTokenStore';
 import { createBrowserFileStore } from './createBrowserFileStore';
@@ -19,6 +20,7 @@ export async function createBrowserServices(apiUrl: string): Promise<AppServices
     fileStore,
     printerLink: new BlePrinterLink(devTransport, scaledClock),
     raster: createBrowserRasterContext(fileStore.readBytes),
+    reminders: new FakeReminders(),
     system: browserSystem,
     textRecognizer: tesseractTextRecognizer,
     tokenStore: browserTokenStore,

@@ -6,6 +6,7 @@ import type { AppServices } from '../types';
 import { BlePlxTransport } from './bluetooth/BlePlxTransport';
 import { createDeviceRasterContext } from './createDeviceRasterContext';
 import { deviceFileStore } from './deviceFileStore';
+import { deviceReminders } from './deviceReminders';
 import { deviceSystem } from './deviceSystem';
 import { mlKitTextRecognizer } from './mlKitTextRecognizer';
 import { secureTokenStore } from './secureTokenStore';
@@ -17,6 +18,7 @@ export async function createDeviceServices(apiUrl: string): Promise<AppServices>
     fileStore: deviceFileStore,
     printerLink: new BlePrinterLink(new BlePlxTransport()),
     raster: createDeviceRasterContext(deviceFileStore.readBytes),
+    reminders: deviceReminders,
     system: deviceSystem,
     textRecognizer: mlKitTextRecognizer,
     tokenStore: secureTokenStore,
