@@ -1,3 +1,5 @@
+import { AppError } from '@/utils/errors';
+
 import type { RasterContext } from './rasterContext';
 
 interface SkiaObject {
@@ -35,7 +37,7 @@ export async function runInRenderScope<Result>(
       await new Promise((resolve) => setTimeout(resolve, 0));
       sliceStartTime = Date.now();
     }
-    if (signal?.aborted) throw new Error('Rendering was aborted by its signal');
+    if (signal?.aborted) throw new AppError('cancelled', 'Rendering was aborted by its signal');
   }
 
   try {

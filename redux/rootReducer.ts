@@ -4,6 +4,7 @@ import account from './accountSlice';
 import drafts from './draftsSlice';
 import materials from './materialsSlice';
 import mistakes from './mistakesSlice';
+import preview from './previewSlice';
 import printer from './printerSlice';
 import printQueue from './printQueueSlice';
 import savedPrinters from './savedPrintersSlice';
@@ -15,6 +16,7 @@ export const rootReducer = combineReducers({
   drafts,
   materials,
   mistakes,
+  preview,
   printer,
   printQueue,
   savedPrinters,

@@ -2,6 +2,7 @@
 export default {
   unknown: 'That did not work. Please try again.',
   cancelled: 'Cancelled.',
+  nothing_to_print: 'There is nothing to print yet.',
   offline: 'You are offline. Check your connection and try again.',
   timeout: 'The server took too long to answer. Please try again.',
   server_error: 'The service is unavailable right now. Please try again later.',

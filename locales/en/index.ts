@@ -4,6 +4,7 @@ import errors from './errors';
 import match from './match';
 import photo from './photo';
 import mistakes from './mistakes';
+import preview from './preview';
 import review from './review';
 import printer from './printer';
 import printerErrors from './printerErrors';
@@ -16,6 +17,7 @@ export default {
   match,
   photo,
   mistakes,
+  preview,
   review,
   printer,
   printerErrors,

@@ -1,6 +1,7 @@
 export default {
   unknown: '操作没有成功，请重试。',
   cancelled: '已取消。',
+  nothing_to_print: '还没有可打印的内容。',
   offline: '当前没有网络，请检查连接后重试。',
   timeout: '服务器响应超时，请重试。',
   server_error: '服务暂时不可用，请稍后再试。',
