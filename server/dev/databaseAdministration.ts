@@ -4,12 +4,11 @@ import { getErrorCode, getErrorMessage } from '../src/db/databaseErrors.js';
 
 const UNDEFINED_DATABASE_SQLSTATE = '3D000';
 
-// As in psql, a URL without a user name means the operating system's user. node-postgres reads
-// only $USER, which containers do not set.
-pg.defaults.user ??= userInfo().username;
-
 export function getDevDatabaseUrl(): string {
-  return process.env.DATABASE_URL || 'postgres://localhost:5432/slipwise';
+  const url = new URL(process.env.DATABASE_URL || 'postgres://localhost:5432/slipwise');
+  // The same default as psql. node-postgres would read $USER, which containers do not set.
+  url.username ||= process.env.PGUSER ?? userInfo().username;
+  return url.href;
 }
 
 export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+/** Admits a class of 60 behind one address, each requesting the hourly maximum of 5 codes. */
+export const DEFAULT_CODE_RATE_LIMIT_PER_IP_PER_HOUR = 300;
+
 const positiveIntegerSchema = z.coerce.number().int().min(1).max(2_000_000_000);
 
 const environmentSchema = z.object({
@@ -11,7 +14,9 @@ const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   SEARCH_RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(60),
-  CODE_RATE_LIMIT_PER_IP_PER_HOUR: positiveIntegerSchema.default(300),
+  CODE_RATE_LIMIT_PER_IP_PER_HOUR: positiveIntegerSchema.default(
+    DEFAULT_CODE_RATE_LIMIT_PER_IP_PER_HOUR,
+  ),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   DATABASE_POOL_SIZE: positiveIntegerSchema.default(10),
   LIBREOFFICE_PATH: z.string().optional(),

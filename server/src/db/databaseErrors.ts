@@ -1,8 +1,10 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 
 // Socket errors, and the SQLSTATE classes for connection exceptions (08), insufficient resources
-// (53) and operator intervention (57), which includes shutdown and statement timeout.
-const UNAVAILABLE_CODE_PATTERN = /^(?:ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_|08|53|57)/;
+// (53), objects not in the required state (55, such as a database that refuses connections) and
+// operator intervention (57, such as shutdown and statement timeout).
+const UNAVAILABLE_CODE_PATTERN =
+  /^(?:ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_|08|53|55|57)/;
 // node-postgres reports these conditions without a code.
 const UNAVAILABLE_MESSAGE_PATTERN =
   /^(?:Connection terminated|timeout exceeded|Query read timeout|Client .* not queryable)/;

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../db/database.js';
+import { ImportError } from './ImportError.js';
 
 const COLUMN_NAMES = [
   'id',
@@ -24,6 +25,27 @@ const STORED_COLUMNS = sql.raw(COLUMN_NAMES.map((name) => `stored.${name}`).join
 export interface MergeCounts {
   insertedCount: number;
   updatedCount: number;
+}
+
+/** Keeps one of several identical rows, and throws if rows with the same id differ. */
+async function discardRepeatedQuestions(transaction: QueryExecutor): Promise<void> {
+  await transaction.execute(sql`
+    delete from staged_questions where ctid = any(array(
+      select unnest((array_agg(ctid order by ctid))[2:]) from staged_questions
+      where id in (select id from staged_questions group by id having count(*) > 1)
+      group by ${QUESTION_COLUMNS}
+    ))`);
+  const { rows } = await transaction.execute<{ id: string; location: string }>(sql`
+    select id, location from staged_questions
+    where id = (select id from staged_questions group by id having count(*) > 1 limit 1)
+    order by ctid limit 2`);
+  const [firstRow, secondRow] = rows;
+  if (firstRow && secondRow) {
+    throw new ImportError(
+      secondRow.location,
+      `id: question "${secondRow.id}" is also defined, with other values, in ${firstRow.location}`,
+    );
+  }
 }
 
 async function discardUnchangedQuestions(transaction: QueryExecutor): Promise<void> {
@@ -72,10 +94,10 @@ export async function mergeStagedQuestions(transaction: QueryExecutor): Promise<
   await transaction.execute(sql`lock table questions in share row exclusive mode`);
   await transaction.execute(sql`set local work_mem = '128MB'`);
   await transaction.execute(sql`analyze staged_questions (id)`);
+  await discardRepeatedQuestions(transaction);
   await discardUnchangedQuestions(transaction);
   await removeStoredPostings(transaction);
   const counts = await upsertQuestions(transaction);
   await addStoredPostings(transaction);
-  await transaction.execute(sql`analyze questions (id, ordinal), search_postings (term, subject)`);
   return counts;
 }

@@ -1,9 +1,21 @@
 import { crc32 } from 'node:zlib';
 
-/** Returns the distinct 32-bit hashes of adjacent token pairs and of long tokens. */
+// A token is a Latin word, a run of digits, or one character of any other script.
+const TOKEN_PATTERN = /[a-z]+|\d+|\p{L}/gu;
+const MIN_SINGLE_TOKEN_LENGTH = 3;
+
+export function splitTokens(normalizedText: string): string[] {
+  return normalizedText.match(TOKEN_PATTERN) ?? [];
+}
+
+/** Returns the distinct terms of a text: signed 32-bit hashes of token pairs and long tokens. */
 export function extractTerms(normalizedText: string): number[] {
-  const tokens = normalizedText.match(/[a-z]+|\d+|\p{L}/gu) ?? [];
-  const pairs = tokens.slice(1).map((token, index) => `${tokens[index] ?? ''} ${token}`);
-  const terms = [...pairs, ...tokens.filter((token) => token.length >= 3)];
-  return [...new Set(terms.map((term) => crc32(term) | 0))];
+  const terms = new Set<number>();
+  let previousToken: string | undefined;
+  for (const token of splitTokens(normalizedText)) {
+    if (previousToken) terms.add(crc32(`${previousToken} ${token}`) | 0);
+    if (token.length >= MIN_SINGLE_TOKEN_LENGTH) terms.add(crc32(token) | 0);
+    previousToken = token;
+  }
+  return [...terms];
 }

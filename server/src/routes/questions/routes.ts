@@ -83,9 +83,16 @@ questionsRouter.openapi(searchQuestionsRoute, async (context) => {
   const buildFigureUrl = (id: string) =>
     buildPublicUrl(config, context.req.url, `/questions/${encodeURIComponent(id)}/figure`);
   return context.json(
-    matches.map(({ hasFigure, ...match }) => ({
-      ...match,
-      imageUrl: hasFigure ? buildFigureUrl(match.id) : null,
+    matches.map((match) => ({
+      id: match.id,
+      subject: match.subject,
+      grade: match.grade,
+      stem: match.stem,
+      answer: match.answer,
+      analysis: match.analysis,
+      imageUrl: match.hasFigure ? buildFigureUrl(match.id) : null,
+      figureIsMissing: match.figureIsMissing,
+      score: match.score,
     })),
     200,
   );
