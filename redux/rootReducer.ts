@@ -9,6 +9,7 @@ import printer from './printerSlice';
 import printQueue from './printQueueSlice';
 import savedPrinters from './savedPrintersSlice';
 import settings from './settingsSlice';
+import templates from './templatesSlice';
 import tools from './toolsSlice';
 
 export const rootReducer = combineReducers({
@@ -21,6 +22,7 @@ export const rootReducer = combineReducers({
   printQueue,
   savedPrinters,
   settings,
+  templates,
   tools,
 });
 

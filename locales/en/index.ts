@@ -8,6 +8,8 @@ import preview from './preview';
 import review from './review';
 import printer from './printer';
 import printerErrors from './printerErrors';
+import templateExamples from './templateExamples';
+import templates from './templates';
 import tools from './tools';
 
 export default {
@@ -21,5 +23,7 @@ export default {
   review,
   printer,
   printerErrors,
+  templateExamples,
+  templates,
   tools,
 };

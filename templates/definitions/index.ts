@@ -1,0 +1,48 @@
+import type { TemplateKind } from '@/types/template';
+
+import type { TemplateDefinition } from '../defineTemplate';
+import { card } from './card';
+import { barcode, qrCode, wifiCard } from './codes';
+import { cableFlag, flashCards } from './foldedPrints';
+import { bookmark, coupon, giftTag } from './gifts';
+import { label } from './label';
+import { dottedPaper, linedPaper, squaredPaper, staffPaper } from './paper';
+import { calendar, dailyPlanner, weeklyPlanner } from './planners';
+import { sticky } from './sticky';
+import { table, timetable } from './tables';
+import { nameTags, priceTag, useByLabel } from './tags';
+import { shoppingList, todo } from './todo';
+import { countdown, habitTracker, rewardChart } from './trackers';
+
+export const TEMPLATES: Record<TemplateKind, TemplateDefinition> = {
+  label,
+  sticky,
+  todo,
+  card,
+  qrCode,
+  wifiCard,
+  barcode,
+  table,
+  timetable,
+  calendar,
+  weeklyPlanner,
+  dailyPlanner,
+  habitTracker,
+  shoppingList,
+  countdown,
+  rewardChart,
+  nameTags,
+  priceTag,
+  useByLabel,
+  cableFlag,
+  giftTag,
+  coupon,
+  bookmark,
+  flashCards,
+  linedPaper,
+  squaredPaper,
+  dottedPaper,
+  staffPaper,
+};
+
+export const TEMPLATE_KINDS = Object.keys(TEMPLATES) as TemplateKind[];
