@@ -103,7 +103,7 @@ async function detectZipFormat(bytes: Buffer): Promise<DocumentFormat> {
     const markup = readMarkup(content);
     if (fileName === '[Content_Types].xml') contentTypes = markup;
     // LibreOffice follows links in embedded HTML even when linked content is disabled.
-    if (/[<:]altChunk[\s/>]/.test(markup)) {
+    if (/<(?:[^<>: ]+:)?altChunk[\s/>]/.test(markup)) {
       throw new ApiError('unsupported_document', 'file embeds another document with w:altChunk');
     }
   }

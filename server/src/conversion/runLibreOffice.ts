@@ -1,11 +1,13 @@
 import { spawn } from 'node:child_process';
+import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { ApiError } from '../errors.js';
 import { MAX_PAGE_COUNT } from '../pdfFiles.js';
+import { createProfile } from './createProfile.js';
 import type { DocumentFormat } from './detectFormat.js';
 
 const IMPORT_FILTERS: Record<DocumentFormat, string> = {
@@ -20,15 +22,6 @@ const EXPORT_OPTIONS = JSON.stringify({
   PageRange: { type: 'string', value: `1-${MAX_PAGE_COUNT + 1}` },
 });
 
-/** Each setting is a configuration node, a property and its value. */
-const PROFILE_SETTINGS = [
-  ['Office.Common/Security/Scripting', 'DisableMacrosExecution', 'true'],
-  ['Office.Common/Security/Scripting', 'MacroSecurityLevel', '3'],
-  ['Office.Common/Security/Scripting', 'BlockUntrustedRefererLinks', 'true'],
-  // 2 means "never update links".
-  ['Office.Writer/Content/Update', 'Link', '2'],
-] as const;
-
 export interface LibreOfficeJob {
   executablePath: string;
   /** The parent of the job's own directory, which is removed on every outcome. */
@@ -36,18 +29,6 @@ export interface LibreOfficeJob {
   bytes: Buffer;
   format: DocumentFormat;
   signal: AbortSignal;
-}
-
-async function createProfile(profileDirectory: string): Promise<void> {
-  const items = PROFILE_SETTINGS.map(
-    ([node, property, value]) =>
-      `<item oor:path="/org.openoffice.${node}"><prop oor:name="${property}" oor:op="fuse"><value>${value}</value></prop></item>`,
-  );
-  await mkdir(path.join(profileDirectory, 'user'), { recursive: true });
-  await writeFile(
-    path.join(profileDirectory, 'user', 'registrymodifications.xcu'),
-    `<oor:items xmlns:oor="http://openoffice.org/2001/registry">${items.join('')}</oor:items>`,
-  );
 }
 
 async function runProcess(
@@ -78,18 +59,26 @@ async function runProcess(
   signal.throwIfAborted();
 }
 
+/** Returns the socket that LibreOffice names after its profile, and leaves behind when killed. */
+function getSocketPath(profileUrl: string): string {
+  const digest = createHash('md5').update(profileUrl, 'utf16le').digest();
+  const unpaddedHex = Array.from(digest, (byte) => byte.toString(16)).join('');
+  return `/tmp/OSL_PIPE_${String(process.getuid?.())}_SingleOfficeIPC_${unpaddedHex}`;
+}
+
 /** Converts a document to PDF in a new LibreOffice process with a new profile. */
 export async function runLibreOffice(job: LibreOfficeJob): Promise<Buffer> {
   const jobDirectory = await mkdtemp(path.join(job.temporaryDirectory, 'slipwise-conversion-'));
+  const profileDirectory = path.join(jobDirectory, 'profile');
+  const profileUrl = pathToFileURL(profileDirectory).href;
   try {
-    const profileDirectory = path.join(jobDirectory, 'profile');
     const inputPath = path.join(jobDirectory, `document.${job.format}`);
     const outputPath = path.join(jobDirectory, 'document.pdf');
     const exportFilter = job.format.startsWith('doc') ? 'writer_pdf_Export' : 'impress_pdf_Export';
     await createProfile(profileDirectory);
     await writeFile(inputPath, job.bytes);
     await runProcess(job, jobDirectory, [
-      `-env:UserInstallation=${pathToFileURL(profileDirectory).href}`,
+      `-env:UserInstallation=${profileUrl}`,
       '--headless',
       '--norestore',
       `--infilter=${IMPORT_FILTERS[job.format]}`,
@@ -104,5 +93,6 @@ export async function runLibreOffice(job: LibreOfficeJob): Promise<Buffer> {
     return await readFile(outputPath);
   } finally {
     await rm(jobDirectory, { recursive: true, force: true, maxRetries: 5 });
+    await rm(getSocketPath(profileUrl), { force: true });
   }
 }
