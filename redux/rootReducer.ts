@@ -1,9 +1,11 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
 import account from './accountSlice';
+import document from './documentSlice';
 import drafts from './draftsSlice';
 import materials from './materialsSlice';
 import mistakes from './mistakesSlice';
+import papers from './papersSlice';
 import preview from './previewSlice';
 import printer from './printerSlice';
 import printQueue from './printQueueSlice';
@@ -14,9 +16,11 @@ import tools from './toolsSlice';
 
 export const rootReducer = combineReducers({
   account,
+  document,
   drafts,
   materials,
   mistakes,
+  papers,
   preview,
   printer,
   printQueue,
@@ -31,7 +35,9 @@ export type RootState = ReturnType<typeof rootReducer>;
 /** The slices that are kept in AsyncStorage between launches. */
 export const PERSISTED_SLICES: (keyof RootState)[] = [
   'account',
+  'document',
   'drafts',
+  'papers',
   'savedPrinters',
   'settings',
   'tools',

@@ -1,5 +1,8 @@
+import type { ComponentType } from 'react';
+
 import type { BankApi } from '@/api/bankApi';
 import type { AppDatabase } from '@/db/database';
+import type { RendererViewProps } from '@/pdf/rendererProtocol';
 import type { PrinterLink } from '@/printer/PrinterLink';
 import type { RasterContext } from '@/raster/rasterContext';
 
@@ -14,8 +17,24 @@ export interface FileStore {
   deleteFile: (path: string) => Promise<void>;
   /** Writes to the cache directory, which the system may empty, and returns the file's URI. */
   writeTemporaryFile: (bytes: Uint8Array, extension: string) => Promise<string>;
+  /** Deletes a temporary file or a picker's copy. Does nothing when the file does not exist. */
+  deleteTemporaryFile: (uri: string) => Promise<void>;
   /** Deletes every stored and temporary file. */
   deleteAllFiles: () => Promise<void>;
+}
+
+export interface PdfViewProps {
+  fileUri: string;
+  onPageChange: (pageNumber: number) => void;
+  onError: () => void;
+}
+
+export interface DocumentService {
+  /** Shows a PDF, with scrolling and zoom. */
+  PdfView: ComponentType<PdfViewProps>;
+  PdfRendererView: ComponentType<RendererViewProps>;
+  /** Returns the value with which `FormData` uploads a local file. */
+  createUploadPart: (uri: string, name: string) => Promise<Blob>;
 }
 
 export interface TokenStore {
@@ -61,6 +80,7 @@ export interface ReminderService {
 export interface AppServices {
   bankApi: BankApi;
   database: AppDatabase;
+  documents: DocumentService;
   fileStore: FileStore;
   printerLink: PrinterLink;
   raster: RasterContext;

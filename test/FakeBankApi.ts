@@ -1,4 +1,11 @@
-import type { BankApi, QuestionMatch, SearchQuery, Session } from '@/api/bankApi';
+import type {
+  BankApi,
+  ExamPaper,
+  PaperQuery,
+  QuestionMatch,
+  SearchQuery,
+  Session,
+} from '@/api/bankApi';
 import { AppError, type ErrorCode } from '@/utils/errors';
 
 export const FAKE_SIGN_IN_CODE = '123456';
@@ -15,11 +22,27 @@ export const SAMPLE_MATCH: QuestionMatch = {
   score: 0.96,
 };
 
+export const SAMPLE_PAPER: ExamPaper = {
+  id: 'p7',
+  grade: 3,
+  subject: 'math',
+  term: '1',
+  type: 'final',
+  title: '三年级数学上学期期末练习卷',
+  pdfUrl: 'https://api.example.com/papers/p7/pdf?version=1',
+  pages: 4,
+};
+
+/** Only the markers that begin and end a PDF. */
+export const SAMPLE_PDF = new TextEncoder().encode('%PDF-1.7\n%%EOF\n');
+
 /** Returns canned records. Set `delayMs` to delay every call, and `failureCode` to fail it. */
 export class FakeBankApi implements BankApi {
   delayMs = 0;
   failureCode: ErrorCode | null = null;
   matches = [SAMPLE_MATCH];
+  papers = [SAMPLE_PAPER];
+  pdf: Uint8Array = SAMPLE_PDF;
   readonly filesByUrl = new Map<string, Uint8Array>();
   readonly receivedQueries: SearchQuery[] = [];
 
@@ -43,6 +66,18 @@ export class FakeBankApi implements BankApi {
     await this.simulateNetwork(signal);
     return this.matches;
   };
+
+  listPapers = async ({ offset, limit }: PaperQuery, signal?: AbortSignal) => {
+    await this.simulateNetwork(signal);
+    return this.papers.slice(offset ?? 0).slice(0, limit);
+  };
+
+  downloadPaper = async (_source: unknown, { signal }: { signal?: AbortSignal }) => {
+    await this.simulateNetwork(signal);
+    return this.pdf;
+  };
+
+  convertDocument = this.downloadPaper;
 
   downloadFile = async (url: string) => {
     await this.simulateNetwork();

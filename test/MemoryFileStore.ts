@@ -36,6 +36,11 @@ export class MemoryFileStore implements FileStore {
     return Promise.resolve(uri);
   };
 
+  deleteTemporaryFile = (uri: string) => {
+    this.filesByUri.delete(uri);
+    return Promise.resolve();
+  };
+
   deleteAllFiles = () => {
     this.filesByUri.clear();
     return Promise.resolve();

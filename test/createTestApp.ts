@@ -18,6 +18,11 @@ export async function createTestServices() {
   return {
     bankApi: new FakeBankApi(),
     database: await createTestDatabase(),
+    documents: {
+      PdfView: () => null,
+      PdfRendererView: () => null,
+      createUploadPart: () => Promise.resolve(new Blob([])),
+    },
     fileStore,
     printerLink: createPrinterFixture('X6h').link,
     raster: await createNodeRasterContext(fileStore.readBytes),

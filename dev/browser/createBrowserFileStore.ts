@@ -40,6 +40,10 @@ export async function createBrowserFileStore(): Promise<FileStore> {
     deleteFile,
     writeTemporaryFile: (bytes, extension) =>
       Promise.resolve(URL.createObjectURL(createBlob(bytes, extension))),
+    deleteTemporaryFile(uri) {
+      URL.revokeObjectURL(uri);
+      return Promise.resolve();
+    },
     async deleteAllFiles() {
       await Promise.all([...urisByPath.keys()].map(deleteFile));
     },

@@ -10,6 +10,7 @@ import { FakeReminders } from '../FakeReminders';
 import { browserSystem } from './browserSystem';
 import { browserTokenStore } from './browserTokenStore';
 import { createBrowserFileStore } from './createBrowserFileStore';
+import { browserDocumentService } from './pdf/browserDocumentService';
 import { tesseractTextRecognizer } from './tesseractTextRecognizer';
 
 export async function createBrowserServices(apiUrl: string): Promise<AppServices> {
@@ -17,6 +18,7 @@ export async function createBrowserServices(apiUrl: string): Promise<AppServices
   return {
     bankApi: createBankApi(apiUrl, browserTokenStore.getToken),
     database: await openDatabase(),
+    documents: browserDocumentService,
     fileStore,
     printerLink: new BlePrinterLink(devTransport, scaledClock),
     raster: createBrowserRasterContext(fileStore.readBytes),

@@ -2,8 +2,11 @@ import type en from '../en';
 import type { Translation } from '../types';
 import account from './account';
 import common from './common';
+import documents from './documents';
 import errors from './errors';
 import match from './match';
+import pageLayout from './pageLayout';
+import papers from './papers';
 import photo from './photo';
 import mistakes from './mistakes';
 import preview from './preview';
@@ -17,8 +20,11 @@ import tools from './tools';
 export default {
   account,
   common,
+  documents,
   errors,
   match,
+  pageLayout,
+  papers,
   photo,
   mistakes,
   preview,

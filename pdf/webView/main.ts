@@ -8,8 +8,8 @@ import type {
   PdfInfo,
   RendererErrorCode,
   RendererGlobals,
+  RendererOutcome,
   RendererRequest,
-  RendererResponse,
 } from '../rendererProtocol';
 import { openDocument } from './openDocument';
 
@@ -47,7 +47,7 @@ async function renderPage(page: PDFPageProxy, pixelCount: number): Promise<PageI
     // The 'display' intent waits for animation frames, which a hidden WebView does not get.
     await page.render({ canvasContext, viewport, intent: 'print' }).promise;
     const [, pngBase64] = canvas.toDataURL('image/png').split(',');
-    return { pngBase64, width: canvas.width, height: canvas.height };
+    return { pngBase64 };
   } finally {
     // WebKit frees the pixels on a resize, and otherwise only at garbage collection.
     canvas.width = 0;
@@ -55,10 +55,7 @@ async function renderPage(page: PDFPageProxy, pixelCount: number): Promise<PageI
   }
 }
 
-async function createResponse(
-  request: RendererRequest,
-  fileUrl: string,
-): Promise<RendererResponse> {
+async function runCommand(request: RendererRequest, fileUrl: string): Promise<RendererOutcome> {
   try {
     pdfDocument ??= await openDocument(fileUrl);
     if (request.type === 'getInfo') return { result: await getInfo(pdfDocument) };
@@ -71,7 +68,9 @@ async function createResponse(
 }
 
 globals.handleRequest = (request, fileUrl) => {
-  void createResponse(request, fileUrl).then((response) => {
-    globals.ReactNativeWebView.postMessage(JSON.stringify(response));
+  void runCommand(request, fileUrl).then((outcome) => {
+    globals.ReactNativeWebView.postMessage(
+      JSON.stringify({ ...outcome, requestId: request.requestId }),
+    );
   });
 };

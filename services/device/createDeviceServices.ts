@@ -9,12 +9,14 @@ import { deviceFileStore } from './deviceFileStore';
 import { deviceReminders } from './deviceReminders';
 import { deviceSystem } from './deviceSystem';
 import { mlKitTextRecognizer } from './mlKitTextRecognizer';
+import { deviceDocumentService } from './pdf/deviceDocumentService';
 import { secureTokenStore } from './secureTokenStore';
 
 export async function createDeviceServices(apiUrl: string): Promise<AppServices> {
   return {
     bankApi: createBankApi(apiUrl, secureTokenStore.getToken),
     database: await openDatabase(),
+    documents: deviceDocumentService,
     fileStore: deviceFileStore,
     printerLink: new BlePrinterLink(new BlePlxTransport()),
     raster: createDeviceRasterContext(deviceFileStore.readBytes),

@@ -4,7 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStore } from '../types';
 
 const STORE_DIRECTORY_NAME = 'files';
-const TEMPORARY_DIRECTORY_NAME = 'temporary';
+export const TEMPORARY_DIRECTORY_NAME = 'temporary';
 
 /** expo-asset unpacks the bundled fonts into the cache directory under this prefix. */
 const BUNDLED_ASSET_PREFIX = 'ExponentAsset-';
@@ -16,6 +16,10 @@ function getStoredFile(path: string): File {
 function writeBytes(file: File, bytes: Uint8Array): void {
   file.create({ intermediates: true, overwrite: true });
   file.write(bytes);
+}
+
+function deleteIfExists(file: File): void {
+  if (file.exists) file.delete();
 }
 
 /** Turns the result or exception of a synchronous expo-file-system call into a promise. */
@@ -30,11 +34,9 @@ export const deviceFileStore: FileStore = {
 
   writeFile: (path, bytes) => runAsPromise(() => writeBytes(getStoredFile(path), bytes)),
 
-  deleteFile: (path) =>
-    runAsPromise(() => {
-      const file = getStoredFile(path);
-      if (file.exists) file.delete();
-    }),
+  deleteFile: (path) => runAsPromise(() => deleteIfExists(getStoredFile(path))),
+
+  deleteTemporaryFile: (uri) => runAsPromise(() => deleteIfExists(new File(uri))),
 
   writeTemporaryFile: (bytes, extension) =>
     runAsPromise(() => {

@@ -1,0 +1,40 @@
+export default {
+  title: 'Documents',
+  chooseFile: 'Choose a file',
+  chooseAnotherFile: 'Choose another file',
+  changeFile: 'Change',
+  closeFile: 'Close this file',
+  empty: {
+    title: 'Print a PDF, Word or PowerPoint file',
+    message:
+      'Pages are rearranged so that you can read them on narrow paper. Up to 50 pages and 20 MB.',
+  },
+  upload: {
+    title: 'Upload this file to convert it?',
+    message:
+      '“{{name}}” is sent to the Slipwise server, turned into pages and deleted straight away.',
+    signedOutTitle: 'Sign in to convert this file',
+    hint: 'A PDF opens on this phone, with no upload or sign-in.',
+    confirm: 'Upload and convert',
+  },
+  uploading: 'Uploading… {{percent}}%',
+  converting: 'Converting to pages…',
+  opening: 'Opening the file…',
+  failedTitle: 'This file was not opened',
+  formats: { pdf: 'PDF', doc: 'Word', docx: 'Word', ppt: 'PowerPoint', pptx: 'PowerPoint' },
+  pageCount_one: '{{count}} page',
+  pageCount_other: '{{count}} pages',
+  pageName: 'Page {{pageNumber}}',
+  selectedCount: '{{selectedCount}} of {{pageCount}} selected',
+  selectAll: 'Select all',
+  selectNone: 'Select none',
+  range: {
+    label: 'Pages to print',
+    hint: 'For example: 1-3, 5',
+    empty: 'Choose at least one page.',
+    invalid: 'Use page numbers from 1 to {{pageCount}}, with dashes and commas.',
+  },
+  preview_one: 'Preview {{count}} page',
+  preview_other: 'Preview {{count}} pages',
+  preparing: 'Preparing page {{position}} of {{pageCount}}…',
+};
