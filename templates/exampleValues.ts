@@ -1,4 +1,5 @@
-import type { FieldErrors, FieldValues, TemplateKind } from '@/types/template';
+import type { FieldValues, TemplateKind } from '@/types/template';
+import type { CapturableBlock } from '@/types/view';
 import { addLocalDays } from '@/utils/localDate';
 
 import { TEMPLATES } from './definitions';
@@ -15,22 +16,19 @@ export function getExampleValues(kind: TemplateKind, { t, today }: TemplateConte
 }
 
 /**
- * Returns values that the live strip can show while the form has `errors`: each invalid field takes
- * its example, and a form without any text takes all of them.
+ * Builds the blocks of any `values`. Valid values are used as they are. Otherwise each invalid field
+ * takes its example, and a form without any text takes all of them.
  */
-export function substituteExamples(
-  kind: TemplateKind,
-  values: FieldValues,
-  errors: FieldErrors,
-  context: TemplateContext,
-): FieldValues {
-  const keys = TEMPLATES[kind].fields.map(({ key }) => key);
-  const invalidKeys = keys.filter((key) => key in errors);
-  if (invalidKeys.length === 0) return values;
+export function buildDisplayedBlocks(kind: TemplateKind, values: FieldValues, context: TemplateContext): CapturableBlock[] {
+  const { fields, findErrors, buildBlocks } = TEMPLATES[kind];
+  const errors = findErrors(values, context);
+  if (Object.keys(errors).length === 0) return buildBlocks(values, context);
 
   const examples = getExampleValues(kind, context);
-  const exampleKeys = keys.filter((key) => key in examples);
-  const isBlank = exampleKeys.every((key) => !values[key]?.trim());
-  const replacedKeys = isBlank ? [...exampleKeys, ...invalidKeys] : invalidKeys;
-  return { ...values, ...Object.fromEntries(replacedKeys.map((key) => [key, examples[key]])) };
+  const isBlank = fields.every(({ key }) => !(key in examples && values[key]?.trim()));
+  const displayedValues = isBlank ? { ...values, ...examples } : { ...values };
+  for (const { key } of fields) {
+    if (key in errors) displayedValues[key] = examples[key];
+  }
+  return buildBlocks(displayedValues, context);
 }

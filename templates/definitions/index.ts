@@ -1,4 +1,4 @@
-import type { TemplateKind } from '@/types/template';
+import type { OptionName, TemplateKind } from '@/types/template';
 
 import type { TemplateDefinition } from '../defineTemplate';
 import { card } from './card';
@@ -46,3 +46,9 @@ export const TEMPLATES: Record<TemplateKind, TemplateDefinition> = {
 };
 
 export const TEMPLATE_KINDS = Object.keys(TEMPLATES) as TemplateKind[];
+
+/** Returns no designs for a kind that has only one. */
+export function listDesigns(kind: TemplateKind): readonly OptionName[] {
+  const field = TEMPLATES[kind].fields.find(({ key }) => key === 'design');
+  return field?.type === 'choice' ? field.options : [];
+}
