@@ -1,43 +1,50 @@
+import type { CropRect } from '@/types/photo';
+import type { Picture } from '@/types/picture';
+
 import type { GrayImage } from './grayImage';
 
-import type { CropRect } from '@/types/photo';
-import type { Tone } from '@/types/picture';
-import { clamp } from '@/utils/clamp';
-
-/** The gain at a contrast of 1; its inverse is the gain at -1. */
-const MAX_GAIN = 3;
-/** Thermal dots spread, so a picture prints best when it is lighter than mid-gray. */
-const MIN_MEAN_LUMA = 0.56;
-const SAMPLES_PER_SIDE = 64;
-
-/** Returns a tone as `gain × luma + offset`, for luma from 0 to 1. */
-export function getToneCurve({ brightness, contrast }: Tone): { gain: number; offset: number } {
-  const gain = MAX_GAIN ** contrast;
-  return { gain, offset: 0.5 + gain * (brightness / 2 - 0.5) };
+/** Maps luma from 0 to 1 to `gain × luma + offset`. */
+interface ToneCurve {
+  gain: number;
+  offset: number;
 }
 
-function sampleLuma({ width, height, pixels }: GrayImage, crop: CropRect): number[] {
+/** The gain at a contrast of 1; its inverse is the gain at -1. */
+const MAX_CONTRAST_GAIN = 3;
+const MAX_AUTO_GAIN = 2.5;
+/** Thermal dots spread, so a picture prints best when it is lighter than mid-gray. */
+const MIN_MEAN_LUMA = 0.56;
+const SAMPLES_PER_SIDE = 40;
+
+function sampleLuma({ width, height, pixels }: GrayImage, region: CropRect): number[] {
   const fractions = Array.from(
     { length: SAMPLES_PER_SIDE },
     (_, index) => (index + 0.5) / SAMPLES_PER_SIDE,
   );
-  const columns = fractions.map((fraction) => Math.floor((crop.x + fraction * crop.width) * width));
-  const rows = fractions.map((fraction) => Math.floor((crop.y + fraction * crop.height) * height));
+  const columns = fractions.map((x) => Math.floor((region.x + x * region.width) * width));
+  const rows = fractions.map((y) => Math.floor((region.y + y * region.height) * height));
   return rows.flatMap((y) => columns.map((x) => pixels[y * width + x] / 255));
 }
 
-/** Returns the tone that stretches a crop over the full range and lightens it if it is dark. */
-export function computeAutoTone(image: GrayImage, crop: CropRect): Tone {
-  const samples = sampleLuma(image, crop).sort((a, b) => a - b);
-  const darkest = samples[Math.floor(samples.length * 0.01)];
-  const lightest = samples[Math.floor(samples.length * 0.99)];
+/** Stretches a region over the full range, and further if it would still be dark. */
+function computeAutoCurve(image: GrayImage, region: CropRect): ToneCurve {
+  const samples = sampleLuma(image, region).sort((a, b) => a - b);
   const mean = samples.reduce((sum, luma) => sum + luma, 0) / samples.length;
+  const whitePoint = samples[Math.floor(samples.length * 0.99)];
+  const darkest = samples[Math.floor(samples.length * 0.01)];
+  const blackPoint = Math.max(0, Math.min(darkest, whitePoint - 1 / MAX_AUTO_GAIN));
 
-  const gain = Math.min(2, 1 / (lightest - darkest));
-  const offset = Math.max(1 - gain * lightest, Math.min(MIN_MEAN_LUMA - gain * mean, 0.15));
-  const roundValue = (value: number) => Math.round(clamp(value, -1, 1) * 100) / 100;
-  return {
-    brightness: roundValue((2 * offset - 1) / gain + 1),
-    contrast: roundValue(Math.log(gain) / Math.log(MAX_GAIN)),
-  };
+  const stretchGain = 1 / (whitePoint - blackPoint);
+  // Half-way to the target mean, because the extra gain clips highlights.
+  const lighteningGain = (stretchGain + MIN_MEAN_LUMA / (mean - blackPoint)) / 2;
+  const gain = Math.min(MAX_AUTO_GAIN, Math.max(stretchGain, lighteningGain));
+  return { gain, offset: -gain * blackPoint };
+}
+
+/** Combines a picture's automatic levels with the user's brightness and contrast. */
+export function computeToneCurve(image: GrayImage, { tone, autoToneRegion }: Picture): ToneCurve {
+  const auto = autoToneRegion ? computeAutoCurve(image, autoToneRegion) : { gain: 1, offset: 0 };
+  const { brightness = 0, contrast = 0 } = tone ?? {};
+  const gain = MAX_CONTRAST_GAIN ** contrast;
+  return { gain: gain * auto.gain, offset: 0.5 + gain * (auto.offset + brightness / 2 - 0.5) };
 }

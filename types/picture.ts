@@ -12,5 +12,18 @@ export interface Tone {
 export interface Picture {
   uri: string;
   crop?: CropRect;
+  /** The region whose levels are stretched automatically, before `tone` applies. */
+  autoToneRegion?: CropRect;
   tone?: Tone;
 }
+
+/** The user's choices for how photos turn into dots. */
+export interface PictureStyle {
+  ditherStyle: DitherStyle;
+  tone: Tone;
+}
+
+export const DEFAULT_PICTURE_STYLE: PictureStyle = {
+  ditherStyle: 'floydSteinberg',
+  tone: { brightness: 0, contrast: 0 },
+};

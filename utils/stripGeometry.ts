@@ -2,6 +2,7 @@ export const STRIP_WIDTH_DOTS = 384;
 export const BYTES_PER_ROW = STRIP_WIDTH_DOTS / 8;
 export const STRIP_MARGIN_DOTS = 12;
 export const CONTENT_WIDTH_DOTS = STRIP_WIDTH_DOTS - 2 * STRIP_MARGIN_DOTS;
+export const MIN_LEGIBLE_TEXT_SIZE = 16;
 export const DOTS_PER_MM = 8;
 export const MAX_JOB_LENGTH_MM = 2000;
 export const MAX_JOB_ROW_COUNT = MAX_JOB_LENGTH_MM * DOTS_PER_MM;

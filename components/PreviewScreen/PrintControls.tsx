@@ -56,7 +56,7 @@ export default function PrintControls({ request, shownBitmaps }: PrintControlsPr
     const jobs = await dispatch(
       enqueuePrintJobs({ title, sourceType, bitmaps, density, copyCount }),
     ).unwrap();
-    setJobIds(jobs.map(({ id }) => id));
+    setJobIds((earlierIds) => [...earlierIds, ...jobs.map(({ id }) => id)]);
   }
 
   async function printBitmaps(bitmaps: MonoBitmap[]) {

@@ -2,6 +2,7 @@ import account from './account';
 import common from './common';
 import documents from './documents';
 import errors from './errors';
+import image from './image';
 import match from './match';
 import pageLayout from './pageLayout';
 import papers from './papers';
@@ -13,6 +14,7 @@ import printer from './printer';
 import printerErrors from './printerErrors';
 import templateExamples from './templateExamples';
 import templates from './templates';
+import textPrint from './textPrint';
 import tools from './tools';
 
 export default {
@@ -20,6 +22,7 @@ export default {
   common,
   documents,
   errors,
+  image,
   match,
   pageLayout,
   papers,
@@ -31,5 +34,6 @@ export default {
   printerErrors,
   templateExamples,
   templates,
+  textPrint,
   tools,
 };

@@ -4,6 +4,7 @@ import account from './account';
 import common from './common';
 import documents from './documents';
 import errors from './errors';
+import image from './image';
 import match from './match';
 import pageLayout from './pageLayout';
 import papers from './papers';
@@ -15,6 +16,7 @@ import printer from './printer';
 import printerErrors from './printerErrors';
 import templateExamples from './templateExamples';
 import templates from './templates';
+import textPrint from './textPrint';
 import tools from './tools';
 
 export default {
@@ -22,6 +24,7 @@ export default {
   common,
   documents,
   errors,
+  image,
   match,
   pageLayout,
   papers,
@@ -33,5 +36,6 @@ export default {
   printerErrors,
   templateExamples,
   templates,
+  textPrint,
   tools,
 } satisfies Translation<typeof en>;

@@ -3,7 +3,7 @@ import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import { toSkiaMatrix } from '../matrix';
 import { createFillPaint, createStrokePaint, parsePath } from '../paint';
 import type { RenderScope } from '../renderScope';
-import { fitText } from '../text/fitText';
+import { createTextShapePainter } from '../text/fitText';
 import { createPicturePainter } from './layOutImage';
 import { createLayout, type Layout, type Painter } from './layout';
 
@@ -58,7 +58,7 @@ function createPaints(
 }
 
 async function createShapePainter(scope: RenderScope, shape: Shape): Promise<Painter> {
-  if (shape.type === 'text') return (await fitText(scope, shape)).paint;
+  if (shape.type === 'text') return createTextShapePainter(scope, shape);
   if (shape.type === 'picture') return createPicturePainter(scope, shape, shape);
   const paintGeometry = createGeometryPainter(scope, shape);
   const paints = createPaints(scope, shape);

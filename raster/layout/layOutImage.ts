@@ -1,25 +1,26 @@
 import { createSkiaImage, loadGrayImage } from '../grayImage';
 import type { RenderScope } from '../renderScope';
-import { getToneCurve } from '../tone';
+import { computeToneCurve } from '../tone';
 import { createLayout, getAlignmentOffset, type Layout, type Painter } from './layout';
 
+import { FULL_CROP } from '@/types/photo';
 import type { Picture } from '@/types/picture';
 import type { Box } from '@/types/shape';
 import type { PictureBlock } from '@/types/strip';
 
-const FULL_CROP = { x: 0, y: 0, width: 1, height: 1 };
-
 /** Returns a painter that stretches the picture's crop over `box`. */
 export async function createPicturePainter(
   scope: RenderScope,
-  { uri, crop = FULL_CROP, tone }: Picture,
+  picture: Picture,
   box: Box,
 ): Promise<Painter> {
   const { skia, enums, trackObject } = scope;
-  const image = trackObject(createSkiaImage(scope, await loadGrayImage(scope.parent, uri)));
+  const { uri, crop = FULL_CROP } = picture;
+  const grayImage = await loadGrayImage(scope.parent, uri);
+  const image = trackObject(createSkiaImage(scope, grayImage));
   const paint = trackObject(skia.Paint());
-  if (tone) {
-    const { gain, offset } = getToneCurve(tone);
+  if (picture.tone ?? picture.autoToneRegion) {
+    const { gain, offset } = computeToneCurve(grayImage, picture);
     const channel = [gain, 0, 0, 0, offset];
     const matrix = [...channel, ...channel, ...channel, 0, 0, 0, 1, 0];
     paint.setColorFilter(trackObject(skia.ColorFilter.MakeMatrix(matrix)));

@@ -1,80 +1,93 @@
-import { paintAt, type Painter } from '../layout/layout';
-import { createFillPaint, createStrokePaint } from '../paint';
-import type { RasterContext } from '../rasterContext';
-import { runInRenderScope, type RenderScope } from '../renderScope';
-import { DEFAULT_TEXT_SIZE } from './textSpans';
-import { typesetText, type TypesetText } from './typesetText';
+import type { SkPaint } from '@shopify/react-native-skia';
 
 import type { TextShape } from '@/types/shape';
-import type { StyledText } from '@/types/styledText';
+import { findFirstInteger } from '@/utils/findFirstInteger';
+
+import { paintAt, type Painter } from '../layout/layout';
+import { createFillPaint, createStrokePaint } from '../paint';
+import type { RenderScope } from '../renderScope';
+import { DEFAULT_TEXT_SIZE } from './textSpans';
+import { typesetText, type TypesetText } from './typesetText';
 
 const LINE_HEIGHT = 1.15;
 const OUTLINE_WIDTH = 1.5;
 /** The visual centre of Chinese characters, capitals and digits, in em above the baseline. */
 const CENTER_HEIGHT_EM = 0.37;
 
-function resizeText(shape: TextShape, size: number): StyledText {
-  const scale = size / (shape.size ?? DEFAULT_TEXT_SIZE);
-  const text =
-    typeof shape.text === 'string'
-      ? shape.text
-      : shape.text.map((run) => ({ ...run, size: run.size ? run.size * scale : size }));
-  return { ...shape, text, size, lineHeight: shape.lineHeight ?? LINE_HEIGHT };
+type SizedTextShape = TextShape & { size: number };
+
+/** Returns the box as the text sees it: `width` runs along its lines. */
+function getTextBox({ width, height, isSideways }: TextShape) {
+  return isSideways ? { width: height, height: width } : { width, height };
 }
 
-function hasValidLineBreaks(shape: TextShape, { paragraph }: TypesetText, size: number): boolean {
-  const width = paragraph.getMaxWidth();
-  if (!shape.isWrapped) return paragraph.getMaxIntrinsicWidth() <= width;
-  // A word is broken only if it does not fit on a line at the default size.
-  return size <= DEFAULT_TEXT_SIZE || paragraph.getMinIntrinsicWidth() <= width;
+function resizeShape(shape: SizedTextShape, size: number): SizedTextShape {
+  if (typeof shape.text === 'string') return { ...shape, size };
+  const scale = size / shape.size;
+  return {
+    ...shape,
+    size,
+    text: shape.text.map((run) => ({ ...run, size: (run.size ?? shape.size) * scale })),
+  };
 }
 
-/** Typesets a text shape at the largest whole size that fits its box. */
-export async function fitText(
+function typesetShape(
   scope: RenderScope,
   shape: TextShape,
-): Promise<{ size: number; paint: Painter }> {
-  const { ink, isSideways } = shape;
-  const [width, height] = isSideways ? [shape.height, shape.width] : [shape.width, shape.height];
+  inkPaint?: SkPaint,
+): Promise<TypesetText> {
+  const lineHeight = shape.lineHeight ?? LINE_HEIGHT;
+  return typesetText(scope, { ...shape, lineHeight }, getTextBox(shape).width, inkPaint);
+}
+
+function fitsBox(shape: SizedTextShape, { paragraph, height }: TypesetText): boolean {
+  const box = getTextBox(shape);
+  if (height > box.height) return false;
+  if (!shape.isWrapped) return paragraph.getMaxIntrinsicWidth() <= box.width;
+  // A word is broken only if it does not fit on a line at the default size.
+  return shape.size <= DEFAULT_TEXT_SIZE || paragraph.getMinIntrinsicWidth() <= box.width;
+}
+
+export async function fitsWithoutShrinking(
+  scope: RenderScope,
+  shape: SizedTextShape,
+): Promise<boolean> {
+  await scope.yieldIfDue();
+  return fitsBox(shape, await typesetShape(scope, shape));
+}
+
+async function shrinkToFit(scope: RenderScope, shape: SizedTextShape): Promise<SizedTextShape> {
+  const overflowsAt = async (size: number) =>
+    !(await fitsWithoutShrinking(scope, resizeShape(shape, size)));
+  const overflowingSize = await findFirstInteger(2, Math.floor(shape.size), overflowsAt);
+  return resizeShape(shape, (overflowingSize ?? Math.ceil(shape.size)) - 1);
+}
+
+/** Returns a painter of a text shape at the largest size that fits its box. */
+export async function createTextShapePainter(
+  scope: RenderScope,
+  textShape: TextShape,
+): Promise<Painter> {
+  const { ink, isSideways, x, y, width } = textShape;
   const inkPaint =
     ink === 'outline'
       ? createStrokePaint(scope, 'black', OUTLINE_WIDTH)
       : ink && createFillPaint(scope, ink);
-  const typesetAt = (size: number) => typesetText(scope, resizeText(shape, size), width, inkPaint);
-  const fitsBox = (text: TypesetText, size: number) =>
-    text.height <= height && hasValidLineBreaks(shape, text, size);
 
-  let size = shape.size ?? DEFAULT_TEXT_SIZE;
-  let text = await typesetAt(size);
-  if (!fitsBox(text, size)) {
-    let overflowingSize = size;
-    for (size = 1; overflowingSize - size > 1;) {
-      await scope.yieldIfDue();
-      const candidateSize = Math.round((size + overflowingSize) / 2);
-      if (fitsBox(await typesetAt(candidateSize), candidateSize)) size = candidateSize;
-      else overflowingSize = candidateSize;
-    }
-    text = await typesetAt(size);
+  let shape = { ...textShape, size: textShape.size ?? DEFAULT_TEXT_SIZE };
+  let text = await typesetShape(scope, shape, inkPaint);
+  if (!fitsBox(shape, text)) {
+    shape = await shrinkToFit(scope, shape);
+    text = await typesetShape(scope, shape, inkPaint);
   }
 
   const baselines = text.paragraph.getLineMetrics().map(({ baseline }) => baseline);
-  const center = ((baselines.at(0) ?? 0) + (baselines.at(-1) ?? 0)) / 2 - CENTER_HEIGHT_EM * size;
+  const middleBaseline = ((baselines.at(0) ?? 0) + (baselines.at(-1) ?? 0)) / 2;
+  const top = getTextBox(shape).height / 2 + CENTER_HEIGHT_EM * shape.size - middleBaseline;
   const paintCentered: Painter = (canvas) => {
     if (isSideways) canvas.rotate(90, 0, 0);
-    paintAt(canvas, 0, Math.round(height / 2 - center), text.paint);
+    paintAt(canvas, 0, Math.round(top), text.paint);
   };
-  const originX = isSideways ? shape.x + shape.width : shape.x;
-  return {
-    size,
-    paint: (canvas) => paintAt(canvas, Math.round(originX), Math.round(shape.y), paintCentered),
-  };
-}
-
-/** Returns the size in dots at which a text shape prints. */
-export function measureFittedSize(
-  context: RasterContext,
-  shape: TextShape,
-  signal?: AbortSignal,
-): Promise<number> {
-  return runInRenderScope(context, async (scope) => (await fitText(scope, shape)).size, signal);
+  return (canvas) =>
+    paintAt(canvas, Math.round(isSideways ? x + width : x), Math.round(y), paintCentered);
 }
