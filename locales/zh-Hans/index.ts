@@ -6,6 +6,7 @@ import documents from './documents';
 import errors from './errors';
 import image from './image';
 import match from './match';
+import pageCleanup from './pageCleanup';
 import pageLayout from './pageLayout';
 import papers from './papers';
 import photo from './photo';
@@ -26,6 +27,7 @@ export default {
   errors,
   image,
   match,
+  pageCleanup,
   pageLayout,
   papers,
   photo,
