@@ -15,6 +15,8 @@ import { memoize } from '@/utils/memoize';
 import { STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
 
 const BAND_ROW_COUNT = 512;
+/** A digital page has no noise, so a lower threshold can keep its hairlines. */
+const DIGITAL_INK_FACTOR = 0.75;
 
 /** Draws parts of `inkImage`, in which ink is light and paper is black. */
 export function drawPlacements(
@@ -50,6 +52,7 @@ export async function drawLayout(
   layout: StripLayout,
 ): Promise<MonoBitmap> {
   const bitmap = createBitmap(layout.rowCount);
+  const inkLevel = page.inkLevel * (page.isDigital ? DIGITAL_INK_FACTOR : 1);
   const inkImage = scope.trackObject(createSkiaImage(scope, page.ink));
   const surface = scope.trackObject(
     scope.createSurface(STRIP_WIDTH_DOTS, Math.min(layout.rowCount, BAND_ROW_COUNT) + 2),
@@ -66,7 +69,7 @@ export async function drawLayout(
     drawPlacements(scope, canvas, inkImage, page.skew, placements);
     canvas.restore();
     const band = sliceBitmap(bitmap, startRow, endRow);
-    binarizeInk(scope.readGrayPixels(surface), page.inkLevel, page.isDigital, band.bytes);
+    binarizeInk(scope.readGrayPixels(surface), band.bytes, inkLevel, page.hasFilledAreas);
     await scope.yieldIfDue();
   }
 

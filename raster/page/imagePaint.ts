@@ -34,3 +34,20 @@ export function setLinearFilter(
   ];
   paint.setColorFilter(trackObject(skia.ColorFilter.MakeMatrix(matrix.flat())));
 }
+
+export function createRgbaImage(
+  { skia, enums, trackObject }: RenderScope,
+  rgba: Uint8Array,
+  width: number,
+): SkImage {
+  const height = rgba.length / 4 / width;
+  const info = {
+    width,
+    height,
+    colorType: enums.ColorType.RGBA_8888,
+    alphaType: enums.AlphaType.Unpremul,
+  };
+  const image = skia.Image.MakeImage(info, skia.Data.fromBytes(rgba), 4 * width);
+  if (!image) throw new Error(`Cannot create an RGBA image of ${width} × ${height} pixels`);
+  return trackObject(image);
+}

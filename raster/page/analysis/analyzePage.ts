@@ -7,6 +7,7 @@ import {
   uniteBounds,
 } from '../bounds';
 import type { GrayImage } from '../../grayImage';
+import type { FlatPage } from '../ink/flattenPage';
 import { buildTextLine } from './buildTextLine';
 import { type Cluster, createCluster } from './cluster';
 import type { Component } from './findComponents';
@@ -20,11 +21,12 @@ import { measureLineScript, measurePageScript } from './measureScript';
 import { deskewComponent, measureSkew } from './skew';
 import { splitColumns } from './splitColumns';
 
+type PageKind = Pick<FlatPage, 'isDigital' | 'hasFilledAreas'>;
+
 /** All bounds are in page coordinates: pixels of `ink` after a rotation by `-skew`. */
-export interface PageAnalysis {
+export interface PageAnalysis extends PageKind {
   ink: GrayImage;
   inkLevel: number;
-  isDigital: boolean;
   skew: number;
   /** The height in pixels of a Chinese character at the body text's font size. */
   characterSize: number;
@@ -76,7 +78,7 @@ function createFigure({ components }: Cluster): Figure {
 /** Finds the skew, columns, paragraphs, words and figures of a page. */
 export async function analyzePage(
   ink: GrayImage,
-  isDigital: boolean,
+  { isDigital, hasFilledAreas }: PageKind,
   yieldIfDue: () => Promise<void>,
 ): Promise<PageAnalysis> {
   const { inkLevel, threshold, glyphHeight, ...measurement } = measureInk(ink, isDigital);
@@ -115,6 +117,7 @@ export async function analyzePage(
     ink,
     inkLevel,
     isDigital,
+    hasFilledAreas,
     skew,
     characterSize: script.characterSize,
     contentBounds,

@@ -33,11 +33,11 @@ export interface Fragments {
 }
 
 function chainGlyphs(glyphs: Component[], glyphHeight: number): Cluster[] {
-  return groupNeighbors(
-    glyphs,
-    { x: MAX_WORD_GAP * glyphHeight, y: 0 },
-    (first, second) => getVerticalOverlap(first, second) >= 0.5,
-  ).map(createCluster);
+  return groupNeighbors(glyphs, { x: MAX_WORD_GAP * glyphHeight, y: 0 }, (first, second) => {
+    // A subscript or superscript overlaps its base less, but follows it closely.
+    const mayBeScript = Math.abs(getHorizontalGap(first, second)) < 0.25 * glyphHeight;
+    return getVerticalOverlap(first, second) >= (mayBeScript ? 0.25 : 0.5);
+  }).map(createCluster);
 }
 
 /** Returns the local bounds of each text line that `component` touches, from top to bottom. */
@@ -59,12 +59,17 @@ function findTouchedLines(
 
 /** Joins each dot, accent and punctuation mark that stands alone to the nearest fragment. */
 function attachMarks(fragments: Cluster[], glyphHeight: number): Cluster[] {
-  const maxGap = MAX_ATTACHMENT_GAP * glyphHeight;
+  const isAttached = (mark: Cluster, host: Cluster) => {
+    if (getDistance(mark, host) >= MAX_ATTACHMENT_GAP * glyphHeight) return false;
+    const isUnderline =
+      mark.top > getCenterY(host) && getVerticalGap(mark, host) < 0.35 * glyphHeight;
+    return isUnderline || getWidth(mark) < MIN_AXIS_WIDTH * glyphHeight;
+  };
   const isMark = (fragment: Cluster) => getHeight(fragment) < MAX_MARK_HEIGHT * glyphHeight;
   const groups = fragments.filter((fragment) => !isMark(fragment)).map((host) => [host]);
   const isolatedMarks = fragments.filter(isMark).filter((mark) => {
     const group = findMinimum(
-      groups.filter(([host]) => getDistance(mark, host) < maxGap),
+      groups.filter(([host]) => isAttached(mark, host)),
       ([host]) => {
         const neighbors = host.components.filter(
           (component) => getHorizontalGap(mark, component) < 2 * glyphHeight,
@@ -93,12 +98,22 @@ function isFractionTerm(term: Cluster, fragment: Cluster, glyphHeight: number): 
   );
 }
 
-function joinFractions(fragments: Cluster[], glyphHeight: number): Cluster[] {
+/** Tests for a part that almost touches `fragment`, such as the loop of a worn "g". */
+function isDetachedPart(part: Cluster, fragment: Cluster, glyphHeight: number): boolean {
+  return (
+    getWidth(part) < 2.5 * glyphHeight &&
+    getHeight(part) < 0.8 * glyphHeight &&
+    fragment.components.some((component) => getDistance(component, part) < 0.2 * glyphHeight)
+  );
+}
+
+function joinStackedFragments(fragments: Cluster[], glyphHeight: number): Cluster[] {
+  const belongsTo = (part: Cluster, fragment: Cluster) =>
+    isFractionTerm(part, fragment, glyphHeight) || isDetachedPart(part, fragment, glyphHeight);
   return groupNeighbors(
     fragments,
     { x: 0, y: MAX_ATTACHMENT_GAP * glyphHeight },
-    (first, second) =>
-      isFractionTerm(first, second, glyphHeight) || isFractionTerm(second, first, glyphHeight),
+    (first, second) => belongsTo(first, second) || belongsTo(second, first),
   ).map(mergeClusters);
 }
 
@@ -116,13 +131,15 @@ export function findFragments(components: Component[], glyphHeight: number): Fra
     const width = getWidth(component) / glyphHeight;
     const height = getHeight(component) / glyphHeight;
     const lines = findTouchedLines(component, regularFragments, glyphHeight);
-    const isNarrow = width <= MAX_BRACKET_WIDTH;
+    const isBracket = width <= MAX_BRACKET_WIDTH && height <= MAX_BRACKET_HEIGHT;
+    const inkDensity = component.pixelCount / (getWidth(component) * getHeight(component));
+    const isCompact = height < 3 && (width < 1.6 || (width < 4 && inkDensity > 0.18));
     const isInsideLines = lines.every((line) => line.left < component.left);
-    if (lines.length === 2 && isInsideLines && width < 2 && height < 3) {
+    if (lines.length === 2 && isInsideLines && isCompact) {
       // A descender that touches an ascender of the next line.
       const boundary = (getCenterY(lines[0]) + getCenterY(lines[1])) / 2;
       glyphs.push({ ...component, bottom: boundary }, { ...component, top: boundary });
-    } else if (isNarrow && height <= MAX_BRACKET_HEIGHT && lines.length > 0) {
+    } else if (isBracket) {
       glyphs.push(component);
     } else {
       const thickness = component.pixelCount / getWidth(component);
@@ -138,5 +155,8 @@ export function findFragments(components: Component[], glyphHeight: number): Fra
 
   const fragments =
     glyphs.length === regularGlyphCount ? regularFragments : chainGlyphs(glyphs, glyphHeight);
-  return { fragments: attachMarks(joinFractions(fragments, glyphHeight), glyphHeight), graphics };
+  return {
+    fragments: attachMarks(joinStackedFragments(fragments, glyphHeight), glyphHeight),
+    graphics,
+  };
 }

@@ -41,7 +41,8 @@ function isIdeographAt(
   let bounds = segments[index];
   for (let next = index + direction; next >= 0 && next < segments.length; next += direction) {
     const union = uniteBounds([bounds, segments[next]]);
-    if (getWidth(union) > MAX_CHARACTER_WIDTH * size) break;
+    const mayBePunctuation = getHeight(segments[next]) < 0.4 * size;
+    if (mayBePunctuation || getWidth(union) > MAX_CHARACTER_WIDTH * size) break;
     bounds = union;
   }
   return getHeight(bounds) > 0.88 * size && getWidth(bounds) > 0.7 * size;

@@ -29,6 +29,10 @@ export interface Figure extends Bounds {
 
 export type PageElement = Paragraph | Figure;
 
+function getPitch(line: TextLine, nextLine: TextLine): number {
+  return nextLine.words[0].baseline - line.words[0].baseline;
+}
+
 function hasTab({ words, characterSize }: TextLine): boolean {
   return words
     .slice(1)
@@ -60,8 +64,8 @@ function createParagraph(lines: TextLine[], column: Bounds): Paragraph {
 /** Groups the lines of one column into paragraphs, and puts each figure after the text beside it. */
 export function groupParagraphs(lines: TextLine[], figures: Figure[]): PageElement[] {
   const column = uniteBounds(lines);
-  const lineGap = getQuantile(
-    lines.slice(1).map((line, index) => getVerticalGap(lines[index], line)),
+  const linePitch = getQuantile(
+    lines.slice(1).map((line, index) => getPitch(lines[index], line)),
     0.4,
   );
   const wrapFlags = lines.map(
@@ -73,7 +77,9 @@ export function groupParagraphs(lines: TextLine[], figures: Figure[]): PageEleme
     const previous = lines[index - 1];
     const size = line.characterSize;
     if (!wrapFlags[index - 1] || hasTab(previous) || hasTab(line)) return false;
-    if (getVerticalGap(previous, line) > Math.min(lineGap + 0.6 * size, 2 * size)) return false;
+    const gap = getVerticalGap(previous, line);
+    if (gap > 2 * size || (gap > 0.7 * size && getPitch(previous, line) > 1.25 * linePitch))
+      return false;
     if (Math.abs(Math.log(previous.characterSize / size)) > 0.25) return false;
     // Only the second line of a paragraph starts further left than the line before it.
     if (previous.left - line.left > MIN_INDENT * size) return paragraphLineCount === 1;

@@ -1,6 +1,7 @@
 import {
   type Bounds,
   getCenterY,
+  getHeight,
   getHorizontalGap,
   getVerticalOverlap,
   uniteBounds,
@@ -10,14 +11,18 @@ import { type Cluster, mergeClusters } from './cluster';
 
 const MIN_OVERLAP = 0.45;
 
-/** Returns the bounds of the part of `cluster` nearest to `x`, which follows a curled line. */
+/**
+ * Returns the bounds of the part of `cluster` nearest to `x`, which follows a curled line. A tall
+ * bracket counts from further away, so that it collects the rows that it encloses.
+ */
 function getLocalBounds(cluster: Cluster, x: number, glyphHeight: number): Bounds {
   const nearestX = Math.min(x, cluster.right);
   const position = { ...cluster, left: nearestX, right: nearestX };
   return uniteBounds(
-    cluster.components.filter(
-      (component) => getHorizontalGap(component, position) < 4 * glyphHeight,
-    ),
+    cluster.components.filter((component) => {
+      const isBracket = getHeight(component) > 2.2 * glyphHeight;
+      return getHorizontalGap(component, position) < (isBracket ? 25 : 4) * glyphHeight;
+    }),
   );
 }
 

@@ -1,4 +1,4 @@
-import { getHeight } from '../bounds';
+import { getHeight, getWidth } from '../bounds';
 import type { GrayImage } from '../../grayImage';
 import { getHistogramQuantile } from '../statistics';
 import { type Component, findComponents } from './findComponents';
@@ -6,6 +6,13 @@ import { type Component, findComponents } from './findComponents';
 /** Keeps the noise of a blank page from being amplified into ink. */
 const MIN_INK_LEVEL = 100;
 const MIN_GLYPH_HEIGHT = 5;
+/** Just above the darkness that `extractInk` rounds down to paper. */
+const MIN_THRESHOLD = 34;
+// Darkness as fractions of the ink level.
+const DIGITAL_THRESHOLD = 0.2;
+const PHOTO_THRESHOLD = 0.3;
+const MIN_STROKE_PEAK = 0.42;
+const MIN_DOT_PEAK = 0.65;
 
 export interface InkMeasurement {
   /** The darkness of a stroke's core. */
@@ -37,13 +44,19 @@ function measureGlyphHeight(components: Component[], imageHeight: number): numbe
 
 export function measureInk(ink: GrayImage, isDigital: boolean): InkMeasurement {
   const inkLevel = measureInkLevel(ink);
-  const threshold = Math.max(34, (isDigital ? 0.22 : 0.3) * inkLevel);
-  const minPeakDarkness = isDigital ? threshold : 1.4 * threshold;
+  const threshold = Math.max(
+    MIN_THRESHOLD,
+    (isDigital ? DIGITAL_THRESHOLD : PHOTO_THRESHOLD) * inkLevel,
+  );
+  const minPeakDarkness = isDigital ? threshold : MIN_STROKE_PEAK * inkLevel;
   const candidates = findComponents(ink, threshold).filter(
     (component) => component.peakDarkness >= minPeakDarkness,
   );
   const glyphHeight = measureGlyphHeight(candidates, ink.height);
-  const minPixelCount = isDigital ? 1 : Math.min(12, (glyphHeight / 12) ** 2);
-  const components = candidates.filter((component) => component.pixelCount >= minPixelCount);
+  const isNoise = (component: Component) =>
+    component.pixelCount < Math.min(12, (glyphHeight / 12) ** 2) ||
+    (component.peakDarkness < MIN_DOT_PEAK * inkLevel &&
+      Math.max(getWidth(component), getHeight(component)) < 0.35 * glyphHeight);
+  const components = candidates.filter((component) => isDigital || !isNoise(component));
   return { inkLevel, threshold, glyphHeight, components };
 }

@@ -24,10 +24,16 @@ function selectGlyphs(segments: Segment[], glyphHeight: number): Segment[] {
 }
 
 function measureGlyphs(glyphs: Segment[], minDenseFraction: number): ScriptMetrics {
-  const isIdeographic = getDenseFraction(glyphs) > minDenseFraction;
+  const tallHeight = getQuantile(glyphs.map(getHeight), 0.8);
+  const squares = glyphs.filter(
+    (glyph) => getHeight(glyph) > 0.85 * tallHeight && getWidth(glyph) > 0.75 * tallHeight,
+  );
+  // Blur fuses strokes, so fewer dense columns suffice when most glyphs are full-height squares.
+  const isMostlySquare = sumBy(squares, getWidth) > 0.65 * sumBy(glyphs, getWidth);
+  const isIdeographic = getDenseFraction(glyphs) > minDenseFraction / (isMostlySquare ? 4 : 1);
   const characterSize = isIdeographic
     ? getQuantile(glyphs.filter((glyph) => glyph.denseColumnCount > 0).map(getHeight), 0.7)
-    : getQuantile(glyphs.map(getHeight), 0.8) * CHARACTER_SIZE_PER_CAP_HEIGHT;
+    : tallHeight * CHARACTER_SIZE_PER_CAP_HEIGHT;
   return { isIdeographic, characterSize };
 }
 

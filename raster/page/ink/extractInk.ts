@@ -2,8 +2,8 @@ import type { GrayImage } from '../../grayImage';
 import { getHistogramQuantile } from '../statistics';
 import type { FlatPage } from './flattenPage';
 
-/** A little-endian RGBA pixel with all of these bits set is at least 88% white in each channel. */
-const PAPER_MASK = 0xe0e0e0;
+/** A little-endian RGBA pixel with all of these bits set is at least 94% white in each channel. */
+const PAPER_MASK = 0xf0f0f0;
 /** Every 7th pixel: a prime, so that samples do not line up in columns. */
 const SAMPLE_STEP = 7;
 /** Black print shows this much chroma from tinted light, lens fringing and JPEG. */

@@ -15,6 +15,8 @@ const MAX_HEIGHT = 4096;
 const BACKGROUND_WIDTH = 384;
 /** The paper level is lowered by this many standard deviations, so that its noise turns white. */
 const NOISE_MARGIN = 1.5;
+const BLUR_SIGMA_PER_NOISE_RATIO = 13;
+const MAX_BLUR_SIGMA = 1.2;
 
 /** A cropped page divided by its background, so that paper is white under any light. */
 export interface FlatPage {
@@ -22,6 +24,7 @@ export interface FlatPage {
   height: number;
   rgba: Uint8Array;
   isDigital: boolean;
+  hasFilledAreas: boolean;
 }
 
 function drawCrop(scope: RenderScope, photo: SkImage, crop: CropRect): SkSurface {
@@ -52,21 +55,27 @@ function drawCrop(scope: RenderScope, photo: SkImage, crop: CropRect): SkSurface
 function divideByBackground(
   scope: RenderScope,
   page: SkImage,
+  background: SkImage,
   backgroundScale: number,
-  { noiseLevel, isDigital }: Exposure,
+  { noiseLevel, shadowLevel }: Exposure,
 ): Uint8Array {
   const { skia, enums, trackObject } = scope;
-  const background = estimateBackground(scope, page, backgroundScale, isDigital);
+
   const surface = trackObject(scope.createFilterSurface(page.width(), page.height()));
   const canvas = surface.getCanvas();
 
   const pagePaint = trackObject(skia.Paint());
-  const sigma = Math.min(1, noiseLevel / 6);
+  // Division amplifies noise most in the deepest shadow.
+  const sigma = Math.min(
+    MAX_BLUR_SIGMA,
+    (BLUR_SIGMA_PER_NOISE_RATIO * noiseLevel) / (shadowLevel + 1),
+  );
   if (sigma >= 0.5) {
     pagePaint.setImageFilter(
       trackObject(skia.ImageFilter.MakeBlur(sigma, sigma, enums.TileMode.Clamp, null)),
     );
   }
+  pagePaint.setBlendMode(enums.BlendMode.Src);
   canvas.drawImage(page, 0, 0, pagePaint);
 
   // ColorDodge computes destination / (1 - source), so the source is the inverted background.
@@ -98,6 +107,10 @@ export async function flattenPage(
   const page = scope.trackObject(surface.makeImageSnapshot());
   // Strokes are thick relative to a tight crop, so the uncropped width also limits the scale.
   const pageSize = Math.max(width, Math.sqrt(width * height), width / crop.width / 2);
-  const rgba = divideByBackground(scope, page, Math.min(1, BACKGROUND_WIDTH / pageSize), exposure);
-  return { width, height, rgba, isDigital: exposure.isDigital };
+  const scale = Math.min(1, BACKGROUND_WIDTH / pageSize);
+  const { image: background, hasFilledAreas } = estimateBackground(scope, page, scale);
+  await scope.yieldIfDue();
+
+  const rgba = divideByBackground(scope, page, background, scale, exposure);
+  return { width, height, rgba, isDigital: exposure.isDigital, hasFilledAreas };
 }

@@ -9,6 +9,8 @@ const MIN_STROKE_CONTRAST = 40;
 export interface Exposure {
   /** The standard deviation of the noise, in gray levels. */
   noiseLevel: number;
+  /** The gray level of the paper in its deepest shadow. */
+  shadowLevel: number;
   /** The background is one exact colour, as in a screenshot or a rendered PDF page. */
   isDigital: boolean;
   /** The text is lighter than its background, as in dark mode or on a blackboard. */
@@ -48,6 +50,7 @@ export function measureExposure({ width, height, pixels }: GrayImage): Exposure 
   return {
     // The median absolute difference of two Gaussian samples is 0.95 standard deviations.
     noiseLevel: getHistogramQuantile(differences, 0.5),
+    shadowLevel: getHistogramQuantile(levels, 0.1),
     isDigital: Math.max(...levels) > 0.4 * sampleCount,
     isInverted: lightStrokeCount > 2 * darkStrokeCount && getHistogramQuantile(levels, 0.5) < 160,
   };

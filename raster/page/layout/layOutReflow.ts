@@ -13,8 +13,9 @@ import { type PositionedWord, wrapParagraph } from './wrapParagraph';
 
 import { CONTENT_WIDTH_DOTS, STRIP_MARGIN_DOTS, STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
 
+/** A multiple of the character size. */
+const LINE_HEIGHT = 1.4;
 // Lengths in dots.
-const LINE_PITCH = 32;
 const MIN_ROW_GAP = 4;
 const PARAGRAPH_GAP = 8;
 /** A figure with fewer parts is a plain drawing, which is legible at any size. */
@@ -82,7 +83,9 @@ export function layOutReflow({ elements, characterSize }: PageAnalysis): StripLa
     }
     wrapParagraph(element, BODY_CHARACTER_DOTS / characterSize).forEach((row, rowIndex) => {
       const ascent = Math.max(...row.map(({ word, scale }) => (word.baseline - word.top) * scale));
-      baseline = Math.max(baseline + LINE_PITCH, Math.ceil(rowCount + MIN_ROW_GAP + ascent));
+      const characterDots = element.lines[0].characterSize * row[0].scale;
+      const linePitch = Math.round(LINE_HEIGHT * Math.max(characterDots, BODY_CHARACTER_DOTS));
+      baseline = Math.max(baseline + linePitch, Math.ceil(rowCount + MIN_ROW_GAP + ascent));
       if (rowIndex === 0) baseline += elementGap;
       const { x, width } = row[row.length - 1];
       const rowX = element.isCentered ? (STRIP_WIDTH_DOTS - x - width) / 2 : STRIP_MARGIN_DOTS;

@@ -6,6 +6,8 @@ import { CONTENT_WIDTH_DOTS } from '@/utils/stripGeometry';
 
 const MAX_HEADING_DOTS = 34;
 // Multiples of the line's character size.
+const MAX_SPACE = 0.5;
+const MAX_STRETCHED_SPACE = 1.2;
 const MAX_GAP = 2.5;
 const MIN_OPTION_GAP = 1.3;
 const MAX_PADDING = 0.4;
@@ -37,6 +39,12 @@ function getOptionWidth({ words, characterSize }: TextLine, index: number): numb
   return words[lastIndex].right - words[index].left;
 }
 
+/** Undoes the stretched spaces of justified text, and shortens tabs. */
+function limitGap(gap: number, { characterSize, isIdeographic }: TextLine): number {
+  const isSpace = !isIdeographic && gap < MAX_STRETCHED_SPACE * characterSize;
+  return Math.min(gap, (isSpace ? MAX_SPACE : MAX_GAP) * characterSize);
+}
+
 function scaleWords(
   line: TextLine,
   previousLine: TextLine | undefined,
@@ -65,7 +73,7 @@ function scaleWords(
       },
       scale,
       width,
-      leadingGap: Math.min(gapBefore, MAX_GAP * characterSize) * lineScale,
+      leadingGap: limitGap(gapBefore, line) * lineScale,
       requiredWidth: optionWidth > CONTENT_WIDTH_DOTS ? width : Math.max(width, optionWidth),
     };
   });
