@@ -25,7 +25,8 @@ const nativeOnlyLibraries = {
 };
 const userInterfaceModules = {
   regex: '^(react|react-native|react-redux|@reduxjs/.*|@/(redux|components|hooks)/.*)$',
-  message: 'printer/, raster/, stripBuilders/ and study/ must not import React or Redux.',
+  message:
+    'printer/, raster/, stripBuilders/, study/ and templates/ must not import React or Redux.',
 };
 
 function restrictImports(files, patterns) {
@@ -72,7 +73,7 @@ module.exports = defineConfig([
   restrictImports(['**/*.{ts,tsx}'], [unshippedModules, nativeOnlyLibraries]),
   restrictImports(['services/device/**'], [unshippedModules]),
   restrictImports(
-    ['{printer,raster,stripBuilders,study}/**/*.ts'],
+    ['{printer,raster,stripBuilders,study,templates}/**/*.ts'],
     [unshippedModules, nativeOnlyLibraries, userInterfaceModules],
   ),
 ]);

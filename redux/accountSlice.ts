@@ -1,7 +1,9 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 
 import type { User } from '@/api/bankApi';
+import { eraseStoredData } from '@/services/eraseStoredData';
 
+import { resetAppState } from './actions';
 import { createAppThunk } from './createAppThunk';
 
 interface AccountState {
@@ -29,6 +31,21 @@ export const signOut = createAppThunk(
 /** Forgets a session that the server refused with 401. */
 export const expireSession = createAppThunk('account/expireSession', (_, { extra }) =>
   extra.tokenStore.deleteToken(),
+);
+
+/** Deletes the account on the server only. */
+export const deleteAccount = createAppThunk('account/delete', (_, { extra }) =>
+  extra.bankApi.deleteAccount(),
+);
+
+export const eraseLocalData = createAppThunk(
+  'account/eraseLocalData',
+  async (_, { dispatch, extra }) => {
+    // The first reset stops printing, so that nothing writes during the erasure.
+    dispatch(resetAppState());
+    await eraseStoredData(extra);
+    dispatch(resetAppState());
+  },
 );
 
 const initialState: AccountState = { user: null };

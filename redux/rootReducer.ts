@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import account from './accountSlice';
 import document from './documentSlice';
+import capture from './captureSlice';
 import drafts from './draftsSlice';
 import materials from './materialsSlice';
 import mistakes from './mistakesSlice';
@@ -17,6 +18,7 @@ import tools from './toolsSlice';
 export const rootReducer = combineReducers({
   account,
   document,
+  capture,
   drafts,
   materials,
   mistakes,
@@ -36,6 +38,7 @@ export type RootState = ReturnType<typeof rootReducer>;
 export const PERSISTED_SLICES: (keyof RootState)[] = [
   'account',
   'document',
+  'capture',
   'drafts',
   'papers',
   'savedPrinters',

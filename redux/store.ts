@@ -5,6 +5,7 @@ import {
   RehydrateError,
   rememberEnhancer,
   rememberReducer,
+  type Driver,
 } from 'redux-remember';
 
 import type { AppServices } from '@/services/types';
@@ -15,16 +16,30 @@ import type { AppDispatch } from './createAppThunk';
 import { registerListeners } from './listeners';
 import { PERSISTED_SLICES, rootReducer, type RootState } from './rootReducer';
 
+const STORAGE_KEY_PREFIX = 'slipwise:';
+
 export type AppStore = ReturnType<typeof configureStore<RootState>> & { dispatch: AppDispatch };
 
 function reduceAppState(state: RootState | undefined, action: UnknownAction): RootState {
   return rootReducer(resetAppState.match(action) ? undefined : state, action);
 }
 
+function getInitialSlice(sliceName: string): object {
+  return rootReducer(undefined, resetAppState())[sliceName as keyof RootState];
+}
+
+/** A slice in its initial state has no entry, so an erasure leaves AsyncStorage empty. */
+const sliceStorage: Driver = {
+  getItem: (sliceName: string) => AsyncStorage.getItem(STORAGE_KEY_PREFIX + sliceName),
+  setItem: (sliceName: string, json: string) =>
+    json === JSON.stringify(getInitialSlice(sliceName))
+      ? AsyncStorage.removeItem(STORAGE_KEY_PREFIX + sliceName)
+      : AsyncStorage.setItem(STORAGE_KEY_PREFIX + sliceName, json),
+};
+
 /** Parses a stored slice; a field that was added after it was stored gets its initial value. */
 function parseStoredSlice(json: string, sliceName: string): object {
-  const initialState = rootReducer(undefined, resetAppState());
-  return { ...initialState[sliceName as keyof RootState], ...(JSON.parse(json) as object) };
+  return { ...getInitialSlice(sliceName), ...(JSON.parse(json) as object) };
 }
 
 /** Creates the store, and resolves once its persisted slices have been read. */
@@ -36,8 +51,8 @@ export function createAppStore(services: AppServices): Promise<AppStore> {
     registerListeners(listeners.startListening);
     listeners.startListening({ type: REMEMBER_REHYDRATED, effect: () => resolve(store) });
 
-    const persistence = rememberEnhancer(AsyncStorage, PERSISTED_SLICES, {
-      prefix: 'slipwise:',
+    const persistence = rememberEnhancer(sliceStorage, PERSISTED_SLICES, {
+      prefix: '',
       unserialize: parseStoredSlice,
       errorHandler: (error) =>
         error instanceof RehydrateError ? reject(error) : showErrorToast(error),

@@ -2,8 +2,9 @@ declare const CanvasKitInit: (options: {
   locateFile: (file: string) => string;
 }) => Promise<unknown>;
 
-/** A phone draws no focus outline around a text field. */
-const PHONE_STYLE_SHEET = 'input:focus, textarea:focus { outline: none; }';
+/** On a phone a text field has no focus outline, and a multiline one grows with its text. */
+const PHONE_STYLE_SHEET =
+  'input:focus, textarea:focus { outline: none; } textarea { field-sizing: content; }';
 
 function loadScript(url: string): Promise<void> {
   return new Promise((resolve, reject) => {

@@ -7,6 +7,8 @@ type Role = Parameters<Page['getByRole']>[0];
 
 /** Operates the app as a user does. Screens lower in the navigation stack are ignored. */
 export class AppDriver {
+  tapCount = 0;
+
   constructor(
     readonly page: Page,
     readonly t: TFunction,
@@ -28,7 +30,12 @@ export class AppDriver {
   }
 
   async tapControl(name: string | RegExp, role: Role = 'button'): Promise<void> {
-    await this.getControl(name, role).click();
+    await this.tapLocator(this.getControl(name, role));
+  }
+
+  async tapLocator(locator: Locator): Promise<void> {
+    this.tapCount++;
+    await locator.click();
   }
 
   async openTab(tab: 'study' | 'tools' | 'mistakes' | 'me'): Promise<void> {

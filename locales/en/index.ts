@@ -1,4 +1,5 @@
 import account from './account';
+import capture from './capture';
 import common from './common';
 import documents from './documents';
 import errors from './errors';
@@ -8,11 +9,13 @@ import pageCleanup from './pageCleanup';
 import pageLayout from './pageLayout';
 import papers from './papers';
 import photo from './photo';
+import me from './me';
 import mistakes from './mistakes';
+import photo from './photo';
 import preview from './preview';
-import review from './review';
 import printer from './printer';
 import printerErrors from './printerErrors';
+import review from './review';
 import templateExamples from './templateExamples';
 import templates from './templates';
 import textPrint from './textPrint';
@@ -20,6 +23,7 @@ import tools from './tools';
 
 export default {
   account,
+  capture,
   common,
   documents,
   errors,
@@ -29,11 +33,13 @@ export default {
   pageLayout,
   papers,
   photo,
+  me,
   mistakes,
+  photo,
   preview,
-  review,
   printer,
   printerErrors,
+  review,
   templateExamples,
   templates,
   textPrint,

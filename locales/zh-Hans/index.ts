@@ -1,6 +1,7 @@
 import type en from '../en';
 import type { Translation } from '../types';
 import account from './account';
+import capture from './capture';
 import common from './common';
 import documents from './documents';
 import errors from './errors';
@@ -10,11 +11,13 @@ import pageCleanup from './pageCleanup';
 import pageLayout from './pageLayout';
 import papers from './papers';
 import photo from './photo';
+import me from './me';
 import mistakes from './mistakes';
+import photo from './photo';
 import preview from './preview';
-import review from './review';
 import printer from './printer';
 import printerErrors from './printerErrors';
+import review from './review';
 import templateExamples from './templateExamples';
 import templates from './templates';
 import textPrint from './textPrint';
@@ -22,6 +25,7 @@ import tools from './tools';
 
 export default {
   account,
+  capture,
   common,
   documents,
   errors,
@@ -31,11 +35,13 @@ export default {
   pageLayout,
   papers,
   photo,
+  me,
   mistakes,
+  photo,
   preview,
-  review,
   printer,
   printerErrors,
+  review,
   templateExamples,
   templates,
   textPrint,

@@ -5,14 +5,15 @@ import { BlePrinterLink } from '@/printer/BlePrinterLink';
 import type { AppServices } from '../types';
 import { BlePlxTransport } from './bluetooth/BlePlxTransport';
 import { createDeviceRasterContext } from './createDeviceRasterContext';
-import { deviceFileStore } from './deviceFileStore';
 import { deviceReminders } from './deviceReminders';
+import { deleteTemporaryFiles, deviceFileStore } from './deviceFileStore';
 import { deviceSystem } from './deviceSystem';
 import { mlKitTextRecognizer } from './mlKitTextRecognizer';
 import { deviceDocumentService } from './pdf/deviceDocumentService';
 import { secureTokenStore } from './secureTokenStore';
 
 export async function createDeviceServices(apiUrl: string): Promise<AppServices> {
+  deleteTemporaryFiles();
   return {
     bankApi: createBankApi(apiUrl, secureTokenStore.getToken),
     database: await openDatabase(),

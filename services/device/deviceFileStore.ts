@@ -6,20 +6,31 @@ import type { FileStore } from '../types';
 const STORE_DIRECTORY_NAME = 'files';
 export const TEMPORARY_DIRECTORY_NAME = 'temporary';
 
-/** expo-asset unpacks the bundled fonts into the cache directory under this prefix. */
+/** The camera, the pickers and the image manipulator each keep copies in a directory of their own. */
+const CACHE_DIRECTORY_NAMES = [
+  TEMPORARY_DIRECTORY_NAME,
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+];
+
+/** expo-asset unpacks the bundled fonts into the cache under this prefix. */
 const BUNDLED_ASSET_PREFIX = 'ExponentAsset-';
 
 function getStoredFile(path: string): File {
   return new File(Paths.document, STORE_DIRECTORY_NAME, path);
 }
 
-function writeBytes(file: File, bytes: Uint8Array): void {
-  file.create({ intermediates: true, overwrite: true });
+function createTemporaryFile(bytes: Uint8Array, extension: string): File {
+  const file = new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, `${nanoid()}.${extension}`);
+  file.create({ intermediates: true });
   file.write(bytes);
+  return file;
 }
 
-function deleteIfExists(file: File): void {
-  if (file.exists) file.delete();
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
 }
 
 /** Turns the result or exception of a synchronous expo-file-system call into a promise. */
@@ -27,31 +38,37 @@ function runAsPromise<Result>(operation: () => Result): Promise<Result> {
   return new Promise((resolve) => resolve(operation()));
 }
 
+/** Deletes the temporary files of earlier launches. */
+export function deleteTemporaryFiles(): void {
+  deleteIfExists(new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME));
+}
+
 export const deviceFileStore: FileStore = {
   getUri: (path) => getStoredFile(path).uri,
 
   readBytes: async (uri) => await new File(uri).bytes(),
 
-  writeFile: (path, bytes) => runAsPromise(() => writeBytes(getStoredFile(path), bytes)),
+  // Moving a complete file into place means that a full disk cannot truncate an existing one.
+  async writeFile(path, bytes) {
+    const file = getStoredFile(path);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    await createTemporaryFile(bytes, 'tmp').move(file, { overwrite: true });
+  },
 
   deleteFile: (path) => runAsPromise(() => deleteIfExists(getStoredFile(path))),
 
   deleteTemporaryFile: (uri) => runAsPromise(() => deleteIfExists(new File(uri))),
 
   writeTemporaryFile: (bytes, extension) =>
-    runAsPromise(() => {
-      const file = new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, `${nanoid()}.${extension}`);
-      writeBytes(file, bytes);
-      return file.uri;
-    }),
+    runAsPromise(() => createTemporaryFile(bytes, extension).uri),
 
   deleteAllFiles: () =>
     runAsPromise(() => {
-      const storeDirectory = new Directory(Paths.document, STORE_DIRECTORY_NAME);
-      if (storeDirectory.exists) storeDirectory.delete();
-      // The camera, the pickers and the image manipulator keep their own copies in the cache.
+      deleteIfExists(new Directory(Paths.document, STORE_DIRECTORY_NAME));
+      for (const name of CACHE_DIRECTORY_NAMES) deleteIfExists(new Directory(Paths.cache, name));
+      // On iOS the image picker can write to the root of the cache.
       for (const entry of Paths.cache.list()) {
-        if (!entry.name.startsWith(BUNDLED_ASSET_PREFIX)) entry.delete();
+        if (entry instanceof File && !entry.name.startsWith(BUNDLED_ASSET_PREFIX)) entry.delete();
       }
     }),
 };

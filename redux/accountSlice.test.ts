@@ -1,0 +1,78 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { countRecords } from '@/db/allTables';
+import { createQuestion } from '@/test/createQuestion';
+import { createTestApp } from '@/test/createTestApp';
+
+import { eraseLocalData, signIn, signOut } from './accountSlice';
+import { addQuestion } from './mistakesSlice';
+import { searchQuestions } from './searchQuestions';
+import { startApp } from './startApp';
+
+async function createAppWithRecords() {
+  const { store, services } = await createTestApp({ isSignedIn: true });
+  await store.dispatch(addQuestion(createQuestion())).unwrap();
+  await services.fileStore.writeFile('photos/page.jpg', new Uint8Array(1));
+  return { store, services };
+}
+
+test('a wrong code stores no token', async () => {
+  const { store, services } = await createTestApp();
+
+  await store.dispatch(signIn({ email: 'lin@example.com', code: '000000' }));
+
+  expect(await services.tokenStore.getToken()).toBeNull();
+});
+
+test('signing out offline deletes the token', async () => {
+  const { store, services } = await createTestApp({ isSignedIn: true });
+  services.bankApi.failureCode = 'offline';
+
+  await store.dispatch(signOut());
+
+  expect(await services.tokenStore.getToken()).toBeNull();
+});
+
+test('signing out keeps the records', async () => {
+  const { store, services } = await createAppWithRecords();
+
+  await store.dispatch(signOut());
+
+  expect(await countRecords(services.database)).toMatchObject({ questionCount: 1 });
+});
+
+test.each(['offline', 'server_error'] as const)(
+  'a failure with code %s keeps the token',
+  async (failureCode) => {
+    const { store, services } = await createTestApp({ isSignedIn: true });
+    services.bankApi.failureCode = failureCode;
+
+    await store.dispatch(searchQuestions({ q: 'x' }));
+
+    expect(await services.tokenStore.getToken()).toBe('fake-token');
+  },
+);
+
+test('a token left by an earlier install is deleted at launch', async () => {
+  const { services } = await createTestApp();
+  await services.tokenStore.setToken('leftover');
+
+  await startApp(services);
+
+  expect(await services.tokenStore.getToken()).toBeNull();
+});
+
+test('an interrupted erasure is completed at the next launch', async () => {
+  const { store, services } = await createAppWithRecords();
+  jest
+    .spyOn(services.tokenStore, 'deleteToken')
+    .mockRejectedValueOnce(new Error('Injected failure'));
+  await store.dispatch(eraseLocalData());
+
+  await startApp(services);
+
+  expect(await countRecords(services.database)).toMatchObject({ questionCount: 0 });
+  expect(services.fileStore.listPaths()).toEqual([]);
+  expect(await services.tokenStore.getToken()).toBeNull();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
