@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import PaperCacheRow from '@/components/PapersScreen/PaperCacheRow';
 import Screen from '@/components/Screen';
 import DataErasure from '@/components/SettingsScreen/DataErasure';
 import GeneralSettings from '@/components/SettingsScreen/GeneralSettings';
@@ -18,6 +19,7 @@ export default function SettingsRoute() {
       <GeneralSettings />
       <SectionHeader title={t('me.settings.data')} />
       <Card>
+        <PaperCacheRow />
         <DataErasure />
       </Card>
       <SectionHeader title={t('me.settings.about')} />

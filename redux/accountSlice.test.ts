@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { countRecords } from '@/db/allTables';
-import { createQuestion } from '@/test/createQuestion';
+import { createSampleQuestion } from '@/dev/samples/createSampleQuestion';
 import { createTestApp } from '@/test/createTestApp';
 
 import { eraseLocalData, signIn, signOut } from './accountSlice';
@@ -11,7 +11,7 @@ import { startApp } from './startApp';
 
 async function createAppWithRecords() {
   const { store, services } = await createTestApp({ isSignedIn: true });
-  await store.dispatch(addQuestion(createQuestion())).unwrap();
+  await store.dispatch(addQuestion(createSampleQuestion())).unwrap();
   await services.fileStore.writeFile('photos/page.jpg', new Uint8Array(1));
   return { store, services };
 }

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { countRecords } from '@/db/allTables';
 import { addQuestion } from '@/redux/mistakesSlice';
-import { createQuestion } from '@/test/createQuestion';
+import { createSampleQuestion } from '@/dev/samples/createSampleQuestion';
 import { createTestApp, type TestApp } from '@/test/createTestApp';
 import { SAMPLE_MATCH } from '@/test/FakeBankApi';
 import { renderRoute } from '@/test/renderRoute';
@@ -38,7 +38,7 @@ test('a match with different numbers needs a confirmation', async () => {
 });
 
 test('picking a match that is already saved shows a warning', async () => {
-  await app.store.dispatch(addQuestion(createQuestion({ bankQuestionId: SAMPLE_MATCH.id })));
+  await app.store.dispatch(addQuestion(createSampleQuestion({ bankQuestionId: SAMPLE_MATCH.id })));
   renderRoute(app, '/capture');
 
   fireEvent.press(await screen.findByText('96% match'));

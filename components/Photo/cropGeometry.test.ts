@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
+import { FULL_CROP } from '@/types/photo';
+
 import { dragCrop } from './cropGeometry';
 
 const CROP = { x: 0.25, y: 0.25, width: 0.5, height: 0.5 };
-const FULL_CROP = { x: 0, y: 0, width: 1, height: 1 };
 const TOLERANCE = { x: 0.05, y: 0.05 };
 
 test('dragging a corner resizes both axes', () => {
