@@ -5,12 +5,11 @@ import documents from './documents';
 import errors from './errors';
 import image from './image';
 import match from './match';
+import me from './me';
+import mistakes from './mistakes';
 import pageCleanup from './pageCleanup';
 import pageLayout from './pageLayout';
 import papers from './papers';
-import photo from './photo';
-import me from './me';
-import mistakes from './mistakes';
 import photo from './photo';
 import preview from './preview';
 import printer from './printer';
@@ -29,12 +28,11 @@ export default {
   errors,
   image,
   match,
+  me,
+  mistakes,
   pageCleanup,
   pageLayout,
   papers,
-  photo,
-  me,
-  mistakes,
   photo,
   preview,
   printer,
