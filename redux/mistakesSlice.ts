@@ -12,10 +12,15 @@ import { deleteFiles } from '@/services/deleteFiles';
 import type { ReviewResult } from '@/types/mistake';
 
 import { createAppThunk } from './createAppThunk';
+import { removeDraft } from './draftsSlice';
 
 interface MistakesState {
   /** Identifies the last committed write. Queries of the notebook run again when it changes. */
   revisionId: string | null;
+}
+
+export function getQuestionDraftKeys(id: string) {
+  return { fields: `mistake:${id}`, photo: `mistakePhoto:${id}` };
 }
 
 export const addQuestion = createAppThunk('mistakes/add', (question: WrongQuestion, { extra }) =>
@@ -34,11 +39,13 @@ export const editQuestion = createAppThunk(
   },
 );
 
-/** Deletes questions, their review logs, and each file that no other question uses. */
+/** Deletes questions, their review logs and drafts, and each file that no other question uses. */
 export const removeQuestions = createAppThunk(
   'mistakes/remove',
-  async (ids: string[], { extra }) => {
+  async (ids: string[], { dispatch, getState, extra }): Promise<void> => {
     await deleteFiles(extra.fileStore, await deleteQuestions(extra.database, ids));
+    const draftKeys = ids.flatMap((id) => Object.values(getQuestionDraftKeys(id)));
+    for (const key of draftKeys) if (getState().drafts[key]) dispatch(removeDraft(key));
   },
 );
 

@@ -7,6 +7,7 @@ import { createBrowserRasterContext } from './createBrowserRasterContext';
 import { devTransport } from '../printer/devTransport';
 import { scaledClock } from '../printer/scaledClock';
 import { FakeReminders } from '../FakeReminders';
+import { loadSampleNotebook } from '../samples/loadSampleNotebook';
 import { browserSystem } from './browserSystem';
 import { browserTokenStore } from './browserTokenStore';
 import { createBrowserFileStore } from './createBrowserFileStore';
@@ -15,7 +16,7 @@ import { tesseractTextRecognizer } from './tesseractTextRecognizer';
 
 export async function createBrowserServices(apiUrl: string): Promise<AppServices> {
   const fileStore = await createBrowserFileStore();
-  return {
+  const services: AppServices = {
     bankApi: createBankApi(apiUrl, browserTokenStore.getToken),
     database: await openDatabase(),
     documents: browserDocumentService,
@@ -27,4 +28,6 @@ export async function createBrowserServices(apiUrl: string): Promise<AppServices
     textRecognizer: tesseractTextRecognizer,
     tokenStore: browserTokenStore,
   };
+  if (new URLSearchParams(location.search).has('sample')) await loadSampleNotebook(services);
+  return services;
 }

@@ -1,8 +1,8 @@
 export default {
   position: '{{position}} of {{totalCount}} today',
   showAnswer: 'Show answer',
-  openQuestion: 'Details',
-  results: { remembered: 'Remembered', forgot: 'Forgot' },
+  openQuestion: 'Opens the details',
+results: { remembered: 'Remembered', forgot: 'Forgot' },
   interval_one: 'tomorrow',
   interval_other: 'in {{count}} days',
   printDue: 'Print {{questionCount}} due',
@@ -15,12 +15,7 @@ export default {
   chartValue: '{{label}}: {{value}}',
   masteryChart: {
     title: 'Mastery, last 30 days',
-    points_one: '{{count}} point',
-    points_other: '{{count}} points',
-    masteredCount:
-      '{{masteredCount}} of {{questionCount}} mastered. Each question earns up to 5 points.',
-    description: 'Mastery points went from {{first}} to {{last}}',
-    today: 'Today',
+    points_one: '{{date}}: {{count}} point', points_other: '{{date}}: {{count}} points', masteredCount: '{{masteredCount}} of {{questionCount}} mastered', today: 'Today',
   },
   bySubject: 'By subject',
   byReason: 'What went wrong',

@@ -1,8 +1,8 @@
 export default {
   position: '今天第 {{position}}/{{totalCount}} 题',
   showAnswer: '查看答案',
-  openQuestion: '详情',
-  results: { remembered: '记住了', forgot: '忘记了' },
+  openQuestion: '打开详情',
+results: { remembered: '记住了', forgot: '忘记了' },
   interval_other: '{{count}} 天后',
   printDue: '打印 {{questionCount}} 道待复习',
   finishedTitle: '今天的复习完成了',
@@ -13,10 +13,7 @@ export default {
   chartValue: '{{label}}：{{value}}',
   masteryChart: {
     title: '近 30 天掌握度',
-    points_other: '{{count}} 分',
-    masteredCount: '共 {{questionCount}} 道，已掌握 {{masteredCount}} 道。每道题最高 5 分。',
-    description: '掌握度从 {{first}} 分变为 {{last}} 分',
-    today: '今天',
+    points_other: '{{date}}：{{count}} 分', masteredCount: '已掌握 {{masteredCount}}/{{questionCount}} 道', today: '今天',
   },
   bySubject: '科目分布',
   byReason: '错因分布',

@@ -1,0 +1,78 @@
+import { listReviews } from '@/db/reviewLogs';
+import { wrongQuestions } from '@/db/schema';
+import { getQuestions } from '@/db/wrongQuestions';
+import { createSampleQuestion } from '@/dev/samples/createSampleQuestion';
+import { createTestApp } from '@/test/createTestApp';
+import { SAMPLE_MATCH } from '@/test/FakeBankApi';
+import { rejectWrites } from '@/test/rejectWrites';
+
+import { addQuestion, removeQuestions, reviewQuestion } from './mistakesSlice';
+import { applyMatch } from './questionFileThunks';
+
+const STORED_PATHS = ['page.jpg', 'crop.jpg', 'figure.png', 'answer.jpg'];
+const MATCH_WITH_FIGURE = { ...SAMPLE_MATCH, imageUrl: 'https://example.com/figure.png' };
+
+/** Creates the questions `first` and `second`, which share one photo. */
+async function createAppWithQuestions() {
+  const { store, services } = await createTestApp();
+  const [photoPath, thumbnailPath, figurePath, answerPhotoPath] = STORED_PATHS;
+  for (const path of STORED_PATHS) await services.fileStore.writeFile(path, new Uint8Array(1));
+  services.bankApi.filesByUrl.set(MATCH_WITH_FIGURE.imageUrl, new Uint8Array(1));
+  await store.dispatch(addQuestion(createSampleQuestion({ id: 'first', photoPath, thumbnailPath, figurePath, answerPhotoPath })));
+  await store.dispatch(addQuestion(createSampleQuestion({ id: 'second', photoPath })));
+  return { store, ...services };
+}
+
+test('deleting a question deletes only its own review logs', async () => {
+  const { store, database } = await createAppWithQuestions();
+  for (const id of ['first', 'second']) await store.dispatch(reviewQuestion({ id, result: 'forgot' }));
+
+  await store.dispatch(removeQuestions(['first']));
+
+  expect(await listReviews(database, 'first')).toHaveLength(0);
+  expect(await listReviews(database, 'second')).toHaveLength(1);
+});
+
+test('deleting a question keeps only the photo that another question uses', async () => {
+  const { store, fileStore } = await createAppWithQuestions();
+
+  await store.dispatch(removeQuestions(['first']));
+
+  expect(fileStore.listPaths()).toEqual(['page.jpg']);
+});
+
+test('deleting every question of a photo deletes the photo', async () => {
+  const { store, fileStore } = await createAppWithQuestions();
+
+  await store.dispatch(removeQuestions(['first', 'second']));
+
+  expect(fileStore.listPaths()).toEqual([]);
+});
+
+test('a failed deletion keeps every file', async () => {
+  const { store, database, fileStore } = await createAppWithQuestions();
+  await rejectWrites(database, 'delete', wrongQuestions);
+
+  await store.dispatch(removeQuestions(['first']));
+
+  expect(fileStore.listPaths()).toEqual(STORED_PATHS);
+});
+
+test('applying a match replaces the text and figure, and keeps the photos', async () => {
+  const { store, database, fileStore } = await createAppWithQuestions();
+
+  await store.dispatch(applyMatch({ id: 'first', match: MATCH_WITH_FIGURE }));
+
+  const [question] = await getQuestions(database, ['first']);
+  expect(question.text).toBe(SAMPLE_MATCH.stem);
+  expect(fileStore.listPaths()).toEqual(['page.jpg', 'crop.jpg', 'answer.jpg', question.figurePath]);
+});
+
+test('a match that cannot be saved leaves the files unchanged', async () => {
+  const { store, database, fileStore } = await createAppWithQuestions();
+  await rejectWrites(database, 'update', wrongQuestions);
+
+  await store.dispatch(applyMatch({ id: 'first', match: MATCH_WITH_FIGURE }));
+
+  expect(fileStore.listPaths()).toEqual(STORED_PATHS);
+});
