@@ -1,4 +1,5 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { deleteMaterial, insertMaterial, listMaterials } from '@/db/materials';
 import type { Material } from '@/db/schema';
@@ -12,6 +13,10 @@ import { createAppThunk } from './createAppThunk';
 interface MaterialsState {
   /** Newest first. */
   items: Material[];
+}
+
+export function findMaterial(materials: Material[], content: MaterialContent): Material | undefined {
+  return materials.find((material) => shallowEqual(material.content, content));
 }
 
 export const loadMaterials = createAppThunk('materials/load', (_, { extra }) =>

@@ -8,6 +8,7 @@ import materials from './materialsSlice';
 import mistakes from './mistakesSlice';
 import papers from './papersSlice';
 import preview from './previewSlice';
+import notes from './notesSlice';
 import printer from './printerSlice';
 import printQueue from './printQueueSlice';
 import savedPrinters from './savedPrintersSlice';
@@ -24,6 +25,7 @@ export const rootReducer = combineReducers({
   mistakes,
   papers,
   preview,
+  notes,
   printer,
   printQueue,
   savedPrinters,

@@ -14,9 +14,11 @@ import pageLayout from './pageLayout';
 import papers from './papers';
 import photo from './photo';
 import preview from './preview';
+import materials from './materials';
+import notes from './notes';
+import review from './review';
 import printer from './printer';
 import printerErrors from './printerErrors';
-import review from './review';
 import templateExamples from './templateExamples';
 import templates from './templates';
 import textPrint from './textPrint';
@@ -37,9 +39,11 @@ export default {
   papers,
   photo,
   preview,
+  materials,
+  notes,
+  review,
   printer,
   printerErrors,
-  review,
   templateExamples,
   templates,
   textPrint,
