@@ -2,7 +2,8 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import * as headlessSkia from '@shopify/react-native-skia/lib/commonjs/headless';
+import * as enums from '@shopify/react-native-skia/lib/commonjs/skia/types';
+import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb';
 
 import { createCanvasKitRasterContext } from '@/dev/createCanvasKitRasterContext';
@@ -22,9 +23,9 @@ export async function readNodeBytes(uri: string): Promise<Uint8Array> {
 export async function createNodeRasterContext(readBytes = readNodeBytes): Promise<RasterContext> {
   await LoadSkiaWeb();
   return createCanvasKitRasterContext({
-    // The headless entry point ships a second copy of the same typings.
-    skia: headlessSkia.getSkiaExports().Skia as unknown as SkiaApi,
-    enums: headlessSkia,
+    // The CommonJS build ships a second copy of the same typings.
+    skia: JsiSkApi(CanvasKit) as unknown as SkiaApi,
+    enums,
     readBytes,
     readFontBytes: (family) => readNodeBytes(path.join(FONT_DIRECTORY, `${family}.ttf`)),
   });
