@@ -19,7 +19,11 @@ export function getExampleValues(kind: TemplateKind, { t, today }: TemplateConte
  * Builds the blocks of any `values`. Valid values are used as they are. Otherwise each invalid field
  * takes its example, and a form without any text takes all of them.
  */
-export function buildDisplayedBlocks(kind: TemplateKind, values: FieldValues, context: TemplateContext): CapturableBlock[] {
+export function buildDisplayedBlocks(
+  kind: TemplateKind,
+  values: FieldValues,
+  context: TemplateContext,
+): CapturableBlock[] {
   const { fields, findErrors, buildBlocks } = TEMPLATES[kind];
   const errors = findErrors(values, context);
   if (Object.keys(errors).length === 0) return buildBlocks(values, context);

@@ -44,7 +44,10 @@ function TemplateThumbnail({ kind, values, design, height, tone }: TemplateThumb
   const areFontsLoaded = useViewFonts();
   const [scale, setScale] = useState(0);
   const [rowCount, setRowCount] = useState(0);
-  const blocks = buildDisplayedBlocks(kind, values ?? { design }, context).slice(0, MAX_BLOCK_COUNT);
+  const blocks = buildDisplayedBlocks(kind, values ?? { design }, context).slice(
+    0,
+    MAX_BLOCK_COUNT,
+  );
   const maxHeight = height - spacing.lg;
   const isMeasured = scale > 0 && rowCount > 0;
 
@@ -53,7 +56,10 @@ function TemplateThumbnail({ kind, values, design, height, tone }: TemplateThumb
       <Paper hasTopEdge={false} style={styles.paper}>
         <View
           onLayout={({ nativeEvent }) => setScale(nativeEvent.layout.width / STRIP_WIDTH_DOTS)}
-          style={[styles.viewport, { maxHeight, height: isMeasured ? rowCount * scale : maxHeight }]}
+          style={[
+            styles.viewport,
+            { maxHeight, height: isMeasured ? rowCount * scale : maxHeight },
+          ]}
         >
           {areFontsLoaded && scale > 0 && (
             <View
@@ -61,7 +67,11 @@ function TemplateThumbnail({ kind, values, design, height, tone }: TemplateThumb
               style={[styles.content, { transform: [{ scale }] }]}
             >
               {blocks.map((block, index) =>
-                block.type === 'view' ? <PrintView key={index} node={block.node} /> : <StripBlockImage key={index} block={block} />,
+                block.type === 'view' ? (
+                  <PrintView key={index} node={block.node} />
+                ) : (
+                  <StripBlockImage key={index} block={block} />
+                ),
               )}
             </View>
           )}
@@ -74,7 +84,12 @@ function TemplateThumbnail({ kind, values, design, height, tone }: TemplateThumb
 export default memo(TemplateThumbnail);
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', overflow: 'hidden', borderRadius: radii.field, pointerEvents: 'none' },
+  tile: {
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.field,
+    pointerEvents: 'none',
+  },
   paper: { width: '86%' },
   viewport: { overflow: 'hidden' },
   content: {

@@ -63,6 +63,12 @@ const styles = StyleSheet.create({
   // A constant height keeps the month buttons under the user's thumb.
   weeks: { minHeight: MAX_WEEK_COUNT * MIN_TOUCH_SIZE },
   week: { flexDirection: 'row' },
-  day: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radii.field },
+  day: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.field,
+  },
   selectedDay: { backgroundColor: colors.successText },
 });

@@ -15,15 +15,29 @@ import type { ControlProps } from './ControlProps';
 const MOTIF_ICONS: Partial<Record<OptionName, IconName>> = MOTIFS;
 
 /** Shows designs as thumbnails, motifs as icons, and any other choice as segments. */
-export default function ChoiceControl({ kind, field, label, value, onChange }: ControlProps<'choice'> & { kind: TemplateKind }) {
+export default function ChoiceControl({
+  kind,
+  field,
+  label,
+  value,
+  onChange,
+}: ControlProps<'choice'> & { kind: TemplateKind }) {
   const { t } = useTranslation();
   const selectedOption = field.parseValue(value);
-  const options = field.options.map((option) => ({ value: option, label: t(`templates.options.${option}`) }));
+  const options = field.options.map((option) => ({
+    value: option,
+    label: t(`templates.options.${option}`),
+  }));
 
   if (field.key !== 'design' && field.key !== 'motif') {
     return (
       <FormGroup label={label}>
-        <SegmentedControl label={label} options={options} value={selectedOption} onChange={onChange} />
+        <SegmentedControl
+          label={label}
+          options={options}
+          value={selectedOption}
+          onChange={onChange}
+        />
       </FormGroup>
     );
   }
@@ -40,12 +54,25 @@ export default function ChoiceControl({ kind, field, label, value, onChange }: C
               aria-label={option.label}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.option, icon ? styles.motif : styles.design, isSelected && styles.selected]}
+              style={[
+                styles.option,
+                icon ? styles.motif : styles.design,
+                isSelected && styles.selected,
+              ]}
             >
               {icon ? (
-                <Icon name={icon} size={24} color={isSelected ? colors.successText : colors.bodyText} />
+                <Icon
+                  name={icon}
+                  size={24}
+                  color={isSelected ? colors.successText : colors.bodyText}
+                />
               ) : (
-                <TemplateThumbnail kind={kind} design={option.value} height={76} tone={isSelected ? 'green' : 'gray'} />
+                <TemplateThumbnail
+                  kind={kind}
+                  design={option.value}
+                  height={76}
+                  tone={isSelected ? 'green' : 'gray'}
+                />
               )}
             </HapticPressable>
           );
@@ -59,6 +86,11 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2 },
   option: { padding: 1, borderWidth: 2, borderColor: 'transparent', borderRadius: radii.button },
   design: { width: '33.3%' },
-  motif: { width: '16.6%', minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  motif: {
+    width: '16.6%',
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   selected: { borderColor: colors.success, backgroundColor: colors.successSurface },
 });

@@ -20,7 +20,9 @@ export default function DateControl({ field, label, value, onChange }: ControlPr
   const [isOpen, setIsOpen] = useState(false);
   const date = field.parseValue(value, context);
   const isUnset = field.isRequired === true && value === '';
-  const dateText = isUnset ? t('templates.chooseDate') : formatDate(date, 'fullDate', context.language);
+  const dateText = isUnset
+    ? t('templates.chooseDate')
+    : formatDate(date, 'fullDate', context.language);
 
   function handleSelect(selectedDate: Date) {
     const localDate = formatLocalDate(selectedDate);
@@ -37,10 +39,21 @@ export default function DateControl({ field, label, value, onChange }: ControlPr
   }
   return (
     <FormRow label={label}>
-      <Chip role="button" label={dateText} accessibilityLabel={`${label}: ${dateText}`} trailingIcon="calendar-blank-outline" onPress={() => setIsOpen(true)} />
+      <Chip
+        role="button"
+        label={dateText}
+        accessibilityLabel={`${label}: ${dateText}`}
+        trailingIcon="calendar-blank-outline"
+        onPress={() => setIsOpen(true)}
+      />
       <BottomSheet title={label} isVisible={isOpen} onClose={() => setIsOpen(false)}>
         <CalendarGrid selectedDate={date} onSelect={handleSelect} />
-        <Button label={t('templates.today')} variant="secondary" isCompact onPress={() => handleSelect(new Date())} />
+        <Button
+          label={t('templates.today')}
+          variant="secondary"
+          isCompact
+          onPress={() => handleSelect(new Date())}
+        />
       </BottomSheet>
     </FormRow>
   );

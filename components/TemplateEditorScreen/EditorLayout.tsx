@@ -20,7 +20,10 @@ export default function EditorLayout({ strip, isExample, children }: EditorLayou
   const { t } = useTranslation();
   const [isSplit, setIsSplit] = useState(true);
   return (
-    <View style={layout.fill} onLayout={({ nativeEvent }) => setIsSplit(nativeEvent.layout.height >= MIN_SPLIT_HEIGHT)}>
+    <View
+      style={layout.fill}
+      onLayout={({ nativeEvent }) => setIsSplit(nativeEvent.layout.height >= MIN_SPLIT_HEIGHT)}
+    >
       <View style={[styles.stripPane, !isSplit && styles.hidden]}>
         <ScrollView contentContainerStyle={styles.stripContent}>{strip}</ScrollView>
         {isExample && (
@@ -37,8 +40,17 @@ export default function EditorLayout({ strip, isExample, children }: EditorLayou
 }
 
 const styles = StyleSheet.create({
-  stripPane: { height: '42%', borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.controlBorder },
+  stripPane: {
+    height: '42%',
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.controlBorder,
+  },
   hidden: { display: 'none' },
-  stripContent: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.sm, paddingHorizontal: '19%' },
+  stripContent: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+    paddingHorizontal: '19%',
+  },
   exampleTag: { position: 'absolute', right: spacing.xs, bottom: spacing.sm },
 });

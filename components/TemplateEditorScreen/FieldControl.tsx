@@ -21,7 +21,14 @@ interface FieldControlProps {
 }
 
 /** The control that fits a field's type, with its label and validation message. */
-export default function FieldControl({ kind, field, values, placeholder, error, onChange }: FieldControlProps) {
+export default function FieldControl({
+  kind,
+  field,
+  values,
+  placeholder,
+  error,
+  onChange,
+}: FieldControlProps) {
   const { t } = useTranslation();
   const label = t(`templates.fields.${field.key}`);
   const value = values[field.key] ?? '';
@@ -55,7 +62,12 @@ export default function FieldControl({ kind, field, values, placeholder, error, 
     case 'list':
       return (
         <>
-          <ListControl {...controlProps} field={field} values={values} placeholder={textProps.placeholder} />
+          <ListControl
+            {...controlProps}
+            field={field}
+            values={values}
+            placeholder={textProps.placeholder}
+          />
           {errorText}
         </>
       );

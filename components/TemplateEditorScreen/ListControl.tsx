@@ -23,7 +23,14 @@ interface ListControlProps extends ControlProps<'list'> {
 }
 
 /** Rows of inputs. Return moves to the next input, and pasted lines become rows. */
-export default function ListControl({ field, label, value, values, placeholder = '', onChange }: ListControlProps) {
+export default function ListControl({
+  field,
+  label,
+  value,
+  values,
+  placeholder = '',
+  onChange,
+}: ListControlProps) {
   const { t } = useTranslation();
   const context = useTemplateContext();
   const inputsRef = useRef(new Map<number, TextInput | null>());
@@ -58,9 +65,14 @@ export default function ListControl({ field, label, value, values, placeholder =
         ref={(input) => {
           inputsRef.current.set(inputIndex, input);
         }}
-        aria-label={t('templates.rowLabel', { label: columnLabels[columnIndex], rowNumber: rowIndex + 1 })}
+        aria-label={t('templates.rowLabel', {
+          label: columnLabels[columnIndex],
+          rowNumber: rowIndex + 1,
+        })}
         value={text}
-        placeholder={inputIndex === 0 && columnCount <= 2 ? parseRows(placeholder)[0][0] : undefined}
+        placeholder={
+          inputIndex === 0 && columnCount <= 2 ? parseRows(placeholder)[0][0] : undefined
+        }
         placeholderTextColor={colors.secondaryText}
         selectionColor={colors.success}
         autoFocus={rowIndex === addedRowIndex && columnIndex === 0}
@@ -87,7 +99,9 @@ export default function ListControl({ field, label, value, values, placeholder =
       )}
       {rows.map((cells, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
-          {resizeRow(cells, columnCount).map((text, columnIndex) => renderCell(text, rowIndex, columnIndex))}
+          {resizeRow(cells, columnCount).map((text, columnIndex) =>
+            renderCell(text, rowIndex, columnIndex),
+          )}
           <IconButton
             icon="minus-circle-outline"
             label={t('templates.removeRow', { rowNumber: rowIndex + 1 })}
@@ -97,7 +111,15 @@ export default function ListControl({ field, label, value, values, placeholder =
           />
         </View>
       ))}
-      <Button label={t('templates.addRow')} icon="plus" variant="text" isCompact isDisabled={!canAddRow} onPress={handleAddRow} style={styles.addButton} />
+      <Button
+        label={t('templates.addRow')}
+        icon="plus"
+        variant="text"
+        isCompact
+        isDisabled={!canAddRow}
+        onPress={handleAddRow}
+        style={styles.addButton}
+      />
     </FormGroup>
   );
 }
@@ -120,6 +142,10 @@ const styles = StyleSheet.create({
     color: colors.headingText,
     fontSize: typography.body.fontSize,
   },
-  narrowInput: { paddingHorizontal: 2, fontSize: typography.secondary.fontSize, textAlign: 'center' },
+  narrowInput: {
+    paddingHorizontal: 2,
+    fontSize: typography.secondary.fontSize,
+    textAlign: 'center',
+  },
   addButton: { alignSelf: 'flex-start' },
 });

@@ -17,11 +17,21 @@ export default function MonthStepper({ month, onChange }: MonthStepperProps) {
   const { t, i18n } = useTranslation();
   return (
     <View style={layout.row}>
-      <IconButton icon="chevron-left" label={t('templates.previousMonth')} isOutlined onPress={() => onChange(addMonths(month, -1))} />
+      <IconButton
+        icon="chevron-left"
+        label={t('templates.previousMonth')}
+        isOutlined
+        onPress={() => onChange(addMonths(month, -1))}
+      />
       <AppText variant="heading" aria-live="polite" isCentered style={layout.fill}>
         {formatDate(month, 'monthAndYear', i18n.language)}
       </AppText>
-      <IconButton icon="chevron-right" label={t('templates.nextMonth')} isOutlined onPress={() => onChange(addMonths(month, 1))} />
+      <IconButton
+        icon="chevron-right"
+        label={t('templates.nextMonth')}
+        isOutlined
+        onPress={() => onChange(addMonths(month, 1))}
+      />
     </View>
   );
 }

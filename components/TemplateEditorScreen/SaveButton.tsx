@@ -27,7 +27,10 @@ export default function SaveButton({ kind, values, savedTemplate, onDraftSaved }
   const dispatch = useAppDispatch();
   const [isOpen, setIsOpen] = useState(false);
 
-  async function saveValues(name: string, { id, createdAt } = { id: nanoid(), createdAt: Date.now() }) {
+  async function saveValues(
+    name: string,
+    { id, createdAt } = { id: nanoid(), createdAt: Date.now() },
+  ) {
     await dispatch(saveTemplate({ id, kind, name, fields: values, createdAt })).unwrap();
     setIsOpen(false);
     showToast('success', t('templates.saved'));
@@ -38,16 +41,32 @@ export default function SaveButton({ kind, values, savedTemplate, onDraftSaved }
 
   const actions = savedTemplate
     ? [
-        { label: t('templates.saveChanges'), onSubmit: (name: string) => saveValues(name, savedTemplate) },
+        {
+          label: t('templates.saveChanges'),
+          onSubmit: (name: string) => saveValues(name, savedTemplate),
+        },
         { label: t('templates.saveCopy'), onSubmit: saveValues },
       ]
     : [{ label: t('common.save'), onSubmit: saveValues }];
 
   return (
     <>
-      <Button label={t('common.save')} icon="folder-star-outline" variant="secondary" onPress={() => setIsOpen(true)} style={styles.button} />
-      <BottomSheet title={t('templates.saveTitle')} isVisible={isOpen} onClose={() => setIsOpen(false)}>
-        <TemplateNameForm initialName={savedTemplate?.name ?? t(`tools.names.${kind}`)} actions={actions} />
+      <Button
+        label={t('common.save')}
+        icon="folder-star-outline"
+        variant="secondary"
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      />
+      <BottomSheet
+        title={t('templates.saveTitle')}
+        isVisible={isOpen}
+        onClose={() => setIsOpen(false)}
+      >
+        <TemplateNameForm
+          initialName={savedTemplate?.name ?? t(`tools.names.${kind}`)}
+          actions={actions}
+        />
       </BottomSheet>
     </>
   );

@@ -38,7 +38,10 @@ export default function TemplateEditorScreen({ kind, savedTemplate }: TemplateEd
   const openPreview = useOpenPreview();
   const context = useTemplateContext();
   const initialValues = savedTemplate?.fields ?? BLANK_VALUES;
-  const { draft, updateDraft, resetDraft } = useDraft(getTemplateDraftKey(savedTemplate?.id ?? kind), initialValues);
+  const { draft, updateDraft, resetDraft } = useDraft(
+    getTemplateDraftKey(savedTemplate?.id ?? kind),
+    initialValues,
+  );
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const title = savedTemplate?.name ?? t(`tools.names.${kind}`);
@@ -58,11 +61,18 @@ export default function TemplateEditorScreen({ kind, savedTemplate }: TemplateEd
     if (invalidField) {
       const { key } = invalidField;
       setIsSubmitted(true);
-      showToast('error', t('templates.fixErrors', { label: t(`templates.fields.${key}`), message: getFieldErrorMessage(key) }));
+      showToast(
+        'error',
+        t('templates.fixErrors', {
+          label: t(`templates.fields.${key}`),
+          message: getFieldErrorMessage(key),
+        }),
+      );
       return;
     }
     const document = await capture.captureCurrentDocument();
-    if (navigation.isFocused()) openPreview({ title, sourceType: 'template', documents: [document] });
+    if (navigation.isFocused())
+      openPreview({ title, sourceType: 'template', documents: [document] });
   }
 
   function handleReset() {
@@ -72,14 +82,27 @@ export default function TemplateEditorScreen({ kind, savedTemplate }: TemplateEd
 
   const footer = (
     <View style={layout.row}>
-      <SaveButton kind={kind} values={draft} savedTemplate={savedTemplate} onDraftSaved={resetDraft} />
-      <Button label={t('common.preview')} icon="eye-outline" onPress={handlePreview} style={layout.fill} />
+      <SaveButton
+        kind={kind}
+        values={draft}
+        savedTemplate={savedTemplate}
+        onDraftSaved={resetDraft}
+      />
+      <Button
+        label={t('common.preview')}
+        icon="eye-outline"
+        onPress={handlePreview}
+        style={layout.fill}
+      />
     </View>
   );
 
   return (
     <Screen title={title} isScrollable={false} footer={footer}>
-      <EditorLayout strip={<CapturedStrip capture={capture} />} isExample={invalidField !== undefined}>
+      <EditorLayout
+        strip={<CapturedStrip capture={capture} />}
+        isExample={invalidField !== undefined}
+      >
         <Card>
           {fields.map((field) => (
             <FieldControl
@@ -88,7 +111,11 @@ export default function TemplateEditorScreen({ kind, savedTemplate }: TemplateEd
               field={field}
               values={draft}
               placeholder={examples[field.key]}
-              error={isSubmitted || draft[field.key]?.trim() ? getFieldErrorMessage(field.key) : undefined}
+              error={
+                isSubmitted || draft[field.key]?.trim()
+                  ? getFieldErrorMessage(field.key)
+                  : undefined
+              }
               onChange={(value) => updateDraft({ [field.key]: value })}
             />
           ))}

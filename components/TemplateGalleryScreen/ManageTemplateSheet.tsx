@@ -33,8 +33,16 @@ export default function ManageTemplateSheet({ template, onClose }: ManageTemplat
 
   return (
     <BottomSheet title={template.name} isVisible onClose={onClose}>
-      <TemplateNameForm initialName={template.name} actions={[{ label: t('templates.rename'), onSubmit: handleRename }]} />
-      <Button label={t('templates.delete')} icon="trash-can-outline" variant="dangerText" onPress={() => setIsConfirming(true)} />
+      <TemplateNameForm
+        initialName={template.name}
+        actions={[{ label: t('templates.rename'), onSubmit: handleRename }]}
+      />
+      <Button
+        label={t('templates.delete')}
+        icon="trash-can-outline"
+        variant="dangerText"
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         title={t('templates.deleteTitle')}
         message={t('templates.deleteMessage', { name: template.name })}

@@ -22,7 +22,11 @@ export default function SavedTemplateGrid({ onBrowse }: { onBrowse: () => void }
   if (templates.length === 0) {
     return (
       <ScrollView contentContainerStyle={layout.screenContent}>
-        <EmptyState icon="folder-star-outline" title={t('templates.emptyTitle')} message={t('templates.emptyMessage')}>
+        <EmptyState
+          icon="folder-star-outline"
+          title={t('templates.emptyTitle')}
+          message={t('templates.emptyMessage')}
+        >
           <Button label={t('templates.browse')} onPress={onBrowse} />
         </EmptyState>
       </ScrollView>
@@ -34,7 +38,14 @@ export default function SavedTemplateGrid({ onBrowse }: { onBrowse: () => void }
         tiles={templates.map((template) => ({
           key: template.id,
           name: template.name,
-          thumbnail: <TemplateThumbnail kind={template.kind} values={template.fields} height={132} tone="coral" />,
+          thumbnail: (
+            <TemplateThumbnail
+              kind={template.kind}
+              values={template.fields}
+              height={132}
+              tone="coral"
+            />
+          ),
           onPress: () => router.navigate(`/tools/template/${template.id}`),
           action: (
             <IconButton
@@ -45,7 +56,12 @@ export default function SavedTemplateGrid({ onBrowse }: { onBrowse: () => void }
           ),
         }))}
       />
-      {managedTemplate && <ManageTemplateSheet template={managedTemplate} onClose={() => setManagedTemplate(undefined)} />}
+      {managedTemplate && (
+        <ManageTemplateSheet
+          template={managedTemplate}
+          onClose={() => setManagedTemplate(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -25,7 +25,10 @@ export default function TemplateGalleryScreen() {
       <View style={layout.screenContent}>
         <SegmentedControl
           label={t('templates.category')}
-          options={CATEGORIES.map((value) => ({ value, label: t(`templates.categories.${value}`) }))}
+          options={CATEGORIES.map((value) => ({
+            value,
+            label: t(`templates.categories.${value}`),
+          }))}
           value={category}
           onChange={selectCategory}
         />

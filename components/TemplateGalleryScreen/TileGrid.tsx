@@ -19,7 +19,11 @@ function renderTile({ item: { name, thumbnail, onPress, action } }: { item: Tile
     <View style={styles.cell}>
       <Card aria-label={name} onPress={onPress} style={styles.card}>
         {thumbnail}
-        <AppText variant="heading" numberOfLines={2} style={[styles.name, action && styles.nameWithAction]}>
+        <AppText
+          variant="heading"
+          numberOfLines={2}
+          style={[styles.name, action && styles.nameWithAction]}
+        >
           {name}
         </AppText>
       </Card>

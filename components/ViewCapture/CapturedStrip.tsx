@@ -7,7 +7,11 @@ import type { useCapturedDocument } from '@/hooks/useViewCapture';
 import { getErrorMessage } from '@/utils/errors';
 
 /** The live strip of an editor whose blocks are captured. */
-export default function CapturedStrip({ capture }: { capture: ReturnType<typeof useCapturedDocument> }) {
+export default function CapturedStrip({
+  capture,
+}: {
+  capture: ReturnType<typeof useCapturedDocument>;
+}) {
   const { t } = useTranslation();
   if (capture.error) {
     return (
@@ -21,7 +25,10 @@ export default function CapturedStrip({ capture }: { capture: ReturnType<typeof 
   }
   return (
     <View aria-busy={capture.isCapturing}>
-      <LiveStrip document={capture.document} emptyMessage={capture.isCapturing ? t('preview.rendering') : undefined} />
+      <LiveStrip
+        document={capture.document}
+        emptyMessage={capture.isCapturing ? t('preview.rendering') : undefined}
+      />
     </View>
   );
 }

@@ -12,13 +12,19 @@ import { TEMPLATE_KINDS } from '@/templates/definitions';
 export default function TemplateRoute() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const savedTemplate = useAppSelector((state) => state.templates.items.find((item) => item.id === id));
+  const savedTemplate = useAppSelector((state) =>
+    state.templates.items.find((item) => item.id === id),
+  );
   const kind = savedTemplate?.kind ?? TEMPLATE_KINDS.find((candidate) => candidate === id);
 
   if (kind) return <TemplateEditorScreen key={id} kind={kind} savedTemplate={savedTemplate} />;
   return (
     <Screen title={t('templates.galleryTitle')}>
-      <EmptyState icon="tag-off-outline" title={t('templates.notFoundTitle')} message={t('templates.notFoundMessage')}>
+      <EmptyState
+        icon="tag-off-outline"
+        title={t('templates.notFoundTitle')}
+        message={t('templates.notFoundMessage')}
+      >
         <Button label={t('templates.browse')} onPress={() => router.replace('/tools/templates')} />
       </EmptyState>
     </Screen>
