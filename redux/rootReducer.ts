@@ -15,6 +15,7 @@ import savedPrinters from './savedPrintersSlice';
 import settings from './settingsSlice';
 import templates from './templatesSlice';
 import tools from './toolsSlice';
+import wordPlan from './wordPlanSlice';
 
 export const rootReducer = combineReducers({
   account,
@@ -32,6 +33,7 @@ export const rootReducer = combineReducers({
   settings,
   templates,
   tools,
+  wordPlan,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -1,9 +1,13 @@
 import account from './account';
 import capture from './capture';
+import arithmetic from './arithmetic';
+import chinese from './chinese';
 import common from './common';
 import documents from './documents';
 import errors from './errors';
 import image from './image';
+import english from './english';
+import japanese from './japanese';
 import match from './match';
 import me from './me';
 import mistakes from './mistakes';
@@ -20,15 +24,20 @@ import printerErrors from './printerErrors';
 import templateExamples from './templateExamples';
 import templates from './templates';
 import textPrint from './textPrint';
+import study from './study';
 import tools from './tools';
 
 export default {
   account,
   capture,
+  arithmetic,
+  chinese,
   common,
   documents,
   errors,
   image,
+  english,
+  japanese,
   match,
   me,
   mistakes,
@@ -45,5 +54,6 @@ export default {
   templateExamples,
   templates,
   textPrint,
+  study,
   tools,
 };

@@ -1,6 +1,6 @@
-import { unpackBitmap } from '@/raster/bitmap';
 import { renderStrip } from '@/raster/renderStrip';
 import { loadStrokePaths } from '@/study/chinese/strokeOrder';
+import { countBlackDots } from '@/test/bitmapInspection';
 import { listStripTexts } from '@/test/listStripTexts';
 import { createNodeRasterContext } from '@/test/nodeRasterContext';
 import type { Shape } from '@/types/shape';
@@ -29,9 +29,9 @@ function countShapes({ blocks }: StripDocument, predicate: (shape: Shape) => boo
     .length;
 }
 
-async function countBlackDots(document: StripDocument): Promise<number> {
+async function countPrintedDots(document: StripDocument): Promise<number> {
   const [bitmap] = await renderStrip(await contextPromise, document);
-  return unpackBitmap(bitmap).filter((luma) => luma === 0).length;
+  return countBlackDots(bitmap);
 }
 
 describe('buildGridPracticeStrip', () => {
@@ -63,8 +63,8 @@ describe('buildGridPracticeStrip', () => {
     ['the font', []],
   ])('keeps a tracing copy from %s visible but light at 1 bit', async (_source, strokePaths) => {
     const tracingDotCount =
-      (await countBlackDots(buildStrip({ tracingCount: 1 }, strokePaths))) -
-      (await countBlackDots(buildStrip({}, strokePaths)));
+      (await countPrintedDots(buildStrip({ tracingCount: 1 }, strokePaths))) -
+      (await countPrintedDots(buildStrip({}, strokePaths)));
 
     // The solid character has about 1,100 dots.
     expect(tracingDotCount).toBeGreaterThan(150);

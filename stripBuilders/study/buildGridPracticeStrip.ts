@@ -1,3 +1,4 @@
+import type { PracticeCharacter } from '@/study/chinese/practiceCharacters';
 import { STROKE_VIEWPORT_SIZE } from '@/study/chinese/strokeOrder';
 import type { Ink, PathShape, Shape } from '@/types/shape';
 import type { DrawingBlock, StripDocument } from '@/types/strip';
@@ -14,13 +15,6 @@ import {
 } from './characterGrid';
 
 export const MAX_CHARACTER_COPY_COUNT = 10;
-
-export interface PracticeCharacter {
-  character: string;
-  pinyin: string;
-  /** When empty, the character is set in the Kai font and has no stroke order. */
-  strokePaths: string[];
-}
 
 export interface GridPracticeOptions {
   gridType: GridType;

@@ -1,5 +1,5 @@
 import type { GlossaryLine } from '@/study/japanese/glossaryLines';
-import type { KanaCell } from '@/study/japanese/kana';
+import type { KanaCell, KanaRows } from '@/study/japanese/kana';
 import type { StripBlock, StripDocument, TableBlock } from '@/types/strip';
 import type { StyledText } from '@/types/styledText';
 
@@ -9,8 +9,6 @@ import {
   createSpacer,
   type StripHeading,
 } from './commonBlocks';
-
-type KanaRows = (KanaCell | null)[][];
 
 function createKanaCell(cell: KanaCell | null): StyledText {
   if (!cell) return { text: '' };

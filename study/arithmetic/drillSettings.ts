@@ -33,6 +33,10 @@ export interface DrillSettings {
   includesAnswers: boolean;
 }
 
+export function supportsRegrouping({ operations }: DrillSettings): boolean {
+  return operations.includes('addition') || operations.includes('subtraction');
+}
+
 /** Negative results need subtraction, and the column method cannot produce them. */
 export function supportsNegativeResults({ grade, operations, form }: DrillSettings): boolean {
   return (

@@ -1,6 +1,14 @@
 import type { PinyinEntry } from './content';
+import { loadStrokePaths } from './strokeOrder';
 
-export const MAX_PRACTICE_CHARACTER_COUNT = 100;
+export const MAX_TYPED_LENGTH = 100;
+
+export interface PracticeCharacter {
+  character: string;
+  pinyin: string;
+  /** When empty, the character is set in the Kai font and has no stroke order. */
+  strokePaths: string[];
+}
 
 const HAN_RUN_PATTERN = /\p{Script=Han}+/gu;
 
@@ -10,17 +18,21 @@ export function splitSyllables([text, pinyin]: PinyinEntry): PinyinEntry[] {
 }
 
 /** Splits `entries` into single characters, keeping each pair of character and reading once. */
-export function getDistinctCharacters(entries: PinyinEntry[]): PinyinEntry[] {
+export function getPracticeCharacters(entries: PinyinEntry[]): PracticeCharacter[] {
   const characters = entries.flatMap(splitSyllables);
-  return [...new Map(characters.map((entry) => [entry.join(), entry])).values()];
+  const distinctCharacters = new Map(characters.map((entry) => [entry.join(), entry]));
+  return Array.from(distinctCharacters.values(), ([character, pinyin]) => ({
+    character,
+    pinyin,
+    strokePaths: loadStrokePaths(character),
+  }));
 }
 
-/** Returns the distinct Han characters of `text`, each with its reading in that context. */
+/** Returns the Han characters of `text`, each with its reading in that context. */
 export function parseTypedCharacters(text: string): PinyinEntry[] {
   // pinyin-pro builds its word index when it is evaluated.
   const { pinyin } = require('pinyin-pro') as typeof import('pinyin-pro');
-  const characters = (text.match(HAN_RUN_PATTERN) ?? [])
+  return (text.match(HAN_RUN_PATTERN) ?? [])
     .flatMap((run) => pinyin(run, { type: 'all', toneSandhi: false }))
     .map((result): PinyinEntry => [result.origin, result.pinyin]);
-  return getDistinctCharacters(characters);
 }

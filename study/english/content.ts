@@ -24,10 +24,16 @@ export function loadDictionary(): Word[] {
   return require('@/assets/content/english/dictionary.json') as Word[];
 }
 
+export function getWordBook(bookId: string): WordBook {
+  const book = loadWordBooks().find(({ id }) => id === bookId);
+  if (!book) throw new Error(`No word book has bookId ${bookId}`);
+  return book;
+}
+
+let wordsByTerm: Map<string, Word> | undefined;
+
 /** Returns the dictionary entries of `terms`, in the same order. */
 export function findWords(terms: string[]): Word[] {
-  const termSet = new Set(terms);
-  return loadDictionary()
-    .filter(({ term }) => termSet.has(term))
-    .sort((first, second) => terms.indexOf(first.term) - terms.indexOf(second.term));
+  const index = (wordsByTerm ??= new Map(loadDictionary().map((word) => [word.term, word])));
+  return terms.flatMap((term) => index.get(term) ?? []);
 }

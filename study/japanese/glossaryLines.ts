@@ -9,6 +9,8 @@ export interface GlossaryLine {
   kana: string;
   romaji: string;
   meaning: string;
+  /** True when `term` is source text that the glossary lacks. */
+  isUnmatched?: boolean;
 }
 
 export type GlossLanguage = 'zh' | 'en';

@@ -13,6 +13,9 @@ export interface KanaCell {
   romaji: string;
 }
 
+/** The rows of one chart. A position without a syllable is `null`. */
+export type KanaRows = (KanaCell | null)[][];
+
 const EMPTY_CELL = '・';
 
 const HIRAGANA_ROWS: Record<KanaGroup, string[][]> = {
@@ -39,8 +42,7 @@ const HIRAGANA_ROWS: Record<KanaGroup, string[][]> = {
   ]),
 };
 
-/** Returns the rows of one chart. A position without a syllable is `null`. */
-export function getKanaRows(group: KanaGroup, script: KanaScript): (KanaCell | null)[][] {
+export function getKanaRows(group: KanaGroup, script: KanaScript): KanaRows {
   return HIRAGANA_ROWS[group].map((row) =>
     row.map((hiragana) => {
       if (hiragana === EMPTY_CELL) return null;

@@ -1,5 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
+import { countDaysBetween } from '@/utils/localDate';
 
 import { createRandomGenerator, shuffleItems } from '../random';
 import { loadPhrases, type GlossaryEntry, type Phrase, type PhraseCategory } from './content';
@@ -15,7 +14,7 @@ export function convertPhraseToEntry({ ja, reading, zh, en }: Phrase): GlossaryE
 /** Returns the phrases for the local `date` (yyyy-MM-dd). None repeats until all have been used. */
 export function getDailyPhrases(date: string): GlossaryEntry[] {
   const phrases = shuffleItems(loadPhrases(), createRandomGenerator(DAILY_ORDER_SEED));
-  const dayIndex = Math.abs(differenceInCalendarDays(parseISO(date), parseISO(FIRST_CYCLE_DATE)));
+  const dayIndex = Math.abs(countDaysBetween(FIRST_CYCLE_DATE, date));
   const startIndex = (dayIndex * DAILY_PHRASE_COUNT) % phrases.length;
   return phrases.slice(startIndex, startIndex + DAILY_PHRASE_COUNT).map(convertPhraseToEntry);
 }
