@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { build } from 'esbuild';
 
+const ENTRY_PATH = 'pdf/webView/main.ts';
 const OUTPUT_PATH = 'assets/generated/pdfRenderer.html';
 
 /** Character maps and standard fonts, with their licences, for PDFs that do not embed them. */
@@ -14,7 +15,7 @@ const EMBEDDED_DIRECTORIES = [
 
 async function bundleScript(): Promise<string> {
   const { outputFiles } = await build({
-    entryPoints: ['pdf/webView/main.ts'],
+    entryPoints: [ENTRY_PATH],
     bundle: true,
     minify: true,
     write: false,
