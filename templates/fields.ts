@@ -27,7 +27,7 @@ interface TextOptions extends FieldOptions {
   isLiteral?: boolean;
   /** Keeps leading and trailing spaces, which are part of a network name or password. */
   keepsWhitespace?: boolean;
-  inputMode?: 'tel' | 'email' | 'url';
+  keyboardType?: 'phone-pad' | 'email-address' | 'url' | 'ascii-capable';
 }
 
 interface LinesOptions extends FieldOptions {

@@ -52,7 +52,7 @@ export default function FieldControl({
         <TextField
           {...textProps}
           multiline={field.isMultiline}
-          inputMode={field.inputMode}
+          keyboardType={field.keyboardType}
           autoCorrect={!field.isLiteral}
           autoCapitalize={field.isLiteral ? 'none' : 'sentences'}
         />

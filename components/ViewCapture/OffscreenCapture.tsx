@@ -31,7 +31,7 @@ export default function OffscreenCapture({ node, onCapture }: OffscreenCapturePr
   const areFontsLoaded = useViewFonts();
   const frameRef = useRef<View>(null);
   const [rowCount, setRowCount] = useState(0);
-  const scale = 1 / PixelRatio.get();
+  const pixelRatio = PixelRatio.get();
 
   function handleContentLayout({ nativeEvent }: LayoutChangeEvent) {
     setRowCount(Math.round(nativeEvent.layout.height));
@@ -49,12 +49,15 @@ export default function OffscreenCapture({ node, onCapture }: OffscreenCapturePr
       aria-hidden
       collapsable={false}
       onLayout={handleFrameLayout}
-      style={[styles.frame, { width: STRIP_WIDTH_DOTS * scale, height: rowCount * scale }]}
+      style={[
+        styles.frame,
+        { width: STRIP_WIDTH_DOTS / pixelRatio, height: rowCount / pixelRatio },
+      ]}
     >
       <View
         testID="capture-content"
         onLayout={handleContentLayout}
-        style={[styles.content, { transform: [{ scale }] }]}
+        style={[styles.content, { transform: [{ scale: 1 / pixelRatio }] }]}
       >
         <PrintView node={node} />
       </View>

@@ -11,7 +11,7 @@ import { BLACK_FILL, CENTERED, createIcon, createRow, createText, createViewBloc
 
 const QR_SIDES = { large: 384, medium: 280, small: 176 };
 /** Keeps a module at least 3 dots wide. */
-const MAX_QR_BYTE_COUNT = 900;
+const MAX_QR_BYTE_COUNT = 800;
 const PRINTABLE_ASCII = /^[ -~]*$/;
 
 export const qrCode = defineTemplate({
@@ -49,6 +49,8 @@ export const wifiCard = defineTemplate({
       isRequired: true,
       isLiteral: true,
       keepsWhitespace: true,
+      // The default iOS keyboard replaces quotes and hyphens with typographic ones.
+      keyboardType: 'ascii-capable',
       maxLength: 64,
       visibleWhen: { key: 'security', options: ['wpa', 'wep'] },
     }),
