@@ -9,10 +9,10 @@ const TWO_LINE_GAIN = 1.6;
 /** Runs of characters that have no line break opportunity between them. */
 const WORD = /[!-\u2e7f]+|\S/gu;
 
-/** Upper bounds over the four print fonts. */
+/** Typical widths in em of bold characters, across the four print fonts. */
 function estimateCharacterWidth(character: string): number {
   if (/[ ijlI.,:;'!|]/.test(character)) return 0.36;
-  if (/[mwMW@%]/.test(character) || character > '\u052f') return 1.02;
+  if (/[mwMW@%]/.test(character) || character > '\u052f') return 1.03;
   return character === character.toLowerCase() ? 0.61 : 0.75;
 }
 

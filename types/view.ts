@@ -20,7 +20,6 @@ export interface TextNode {
   size?: number;
   /** A multiple of `size`. Defaults to 1.35. */
   lineHeight?: number;
-  letterSpacing?: number;
   align?: Alignment;
   isBold?: boolean;
   /** White and bold, for use inside a black box. */

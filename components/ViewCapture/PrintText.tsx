@@ -19,6 +19,7 @@ const OVERPRINT_OFFSETS = [
   { x: 0, y: -0.02 },
   { x: 0.036, y: -0.02 },
 ];
+const BOLD_LETTER_SPACING_EM = 0.02;
 
 function renderRuns(text: string) {
   return text
@@ -38,12 +39,13 @@ function renderRuns(text: string) {
 /** Text in a print font at a fixed size, with emoji as line art. */
 export default function PrintText({ node }: { node: TextNode }) {
   const { font = 'sans', size = 24, lineHeight = 1.35, isBold, isInverted } = node;
+  const isOverprinted = isBold || isInverted;
   const textStyle: TextStyle = {
     color: isInverted ? 'white' : 'black',
     fontFamily: getFontFamily(font),
     fontSize: size,
     lineHeight: Math.round(size * lineHeight),
-    letterSpacing: node.letterSpacing,
+    letterSpacing: isOverprinted ? size * BOLD_LETTER_SPACING_EM : 0,
     textAlign: node.align,
     includeFontPadding: false,
   };
@@ -54,7 +56,7 @@ export default function PrintText({ node }: { node: TextNode }) {
       <Text allowFontScaling={false} style={textStyle}>
         {runs}
       </Text>
-      {(isBold || isInverted) &&
+      {isOverprinted &&
         OVERPRINT_OFFSETS.map(({ x, y }, index) => (
           <Text
             key={index}

@@ -25,7 +25,7 @@ export default {
   habitTracker: { title: 'My good habits', habits: 'Read for 20 minutes\nIn bed by ten' },
   shoppingList: { title: 'Weekend shop', items: 'Milk\t2\nApples\t1 kg\nBread' },
   countdown: { event: 'Final exams' },
-  rewardChart: { goal: 'Homework before play', name: 'Mia', reward: 'A trip to the zoo' },
+  rewardChart: { goal: 'Homework first', name: 'Mia', reward: 'A trip to the zoo' },
   nameTags: { names: 'Mia Chen', group: 'Class 3B' },
   priceTag: {
     product: 'Handmade soap',

@@ -120,6 +120,10 @@ const DESIGNS = {
         borderRadius: 26,
       }),
       createBox(
+        { position: 'absolute', top: 24, left: 8 },
+        createIcon('account-circle', 36, { isInverted: true }),
+      ),
+      createBox(
         { marginLeft: 54 },
         createHeadline(contact.name, 288, 48, { align: 'left' }),
         createText(contact.jobTitle, { size: 22 }),
@@ -141,7 +145,7 @@ const DESIGNS = {
         borderRadius: 9,
       }),
       createCaption(contact.company, { size: 22, isBold: true }),
-      createHeadline(contact.name, 316, 60, { font: 'handwritten' }),
+      createHeadline(contact.name, 316, 56),
       contact.jobTitle &&
         createBox(
           {
@@ -182,6 +186,9 @@ export const card = defineTemplate({
   buildBlocks({ design, ...contact }) {
     const view = createViewBlock(DESIGNS[design](contact));
     if (design !== 'scannable') return [view];
-    return [{ type: 'barcode', format: 'qr', value: buildVCardPayload(contact) }, view];
+    return [
+      { type: 'barcode', format: 'qr', value: buildVCardPayload(contact), height: 336 },
+      view,
+    ];
   },
 });

@@ -38,7 +38,7 @@ function buildPlannerHeader(title: string, detail: string, titleWidth: number): 
 
 function buildGoalBlocks(goals: string[][]): StripBlock[] {
   if (goals.length === 0) return [];
-  const rows = goals.map(([goal]) => [{ text: '□' }, { text: goal }]);
+  const rows = goals.map(([goal]) => [{ text: '□', isBold: true }, { text: goal }]);
   return [{ type: 'table', columnWeights: [1, 12], minRowHeight: 38, rows }, createSpacer(10)];
 }
 

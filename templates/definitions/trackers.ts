@@ -115,7 +115,7 @@ export const rewardChart = defineTemplate({
       { gap: 8, padding: 14, borderWidth: 4, borderRadius: 24 },
       createDivider({}, createIcon('trophy', 48)),
       createCaption(name, { font: 'handwritten', size: 26 }),
-      createHeadline(goal, 320, 36, { font: 'handwritten' }),
+      createHeadline(goal, 320, 34, { font: 'handwritten' }),
       ...chunkItems(stars, STARS_PER_ROW).map((row) => createRow({ ...CENTERED, gap: 5 }, ...row)),
       reward &&
         createRow(
