@@ -59,7 +59,7 @@ function addVerticalMargins(content: MonoBitmap, margin: number): MonoBitmap {
   return bitmap;
 }
 
-/** Renders a document as one bitmap per job: none if it is empty, several beyond 2,000 mm. */
+/** Renders a document as one bitmap per job: none if it is blank, several beyond 2,000 mm. */
 export function renderStrip(
   context: RasterContext,
   { blocks, margin = STRIP_MARGIN_DOTS }: StripDocument,
@@ -71,9 +71,10 @@ export function renderStrip(
     for (const section of layout.sections) {
       await renderSection(scope, section, margin, content, onProgress);
     }
-    return splitLayout(layout, MAX_JOB_ROW_COUNT - 2 * margin).map(({ startRow, endRow }) =>
-      addVerticalMargins(sliceBitmap(content, startRow, endRow), margin),
-    );
+    return splitLayout(layout, MAX_JOB_ROW_COUNT - 2 * margin)
+      .map(({ startRow, endRow }) => sliceBitmap(content, startRow, endRow))
+      .filter(({ bytes }) => bytes.some((byte) => byte !== 0))
+      .map((job) => addVerticalMargins(job, margin));
   }
   return runInRenderScope(context, renderJobs, signal);
 }

@@ -24,6 +24,8 @@ export const FIXED_LENGTH_RANGE_MM = { min: 20, max: 500 };
 
 /** The size at which one line fills the paper's width. */
 const MAX_FIXED_LENGTH_SIZE = 312;
+/** A line this long is prose rather than a title, and is not centred. */
+const PROSE_LINE_PATTERN = /.{50}/;
 
 export interface TextStripOptions {
   text: string;
@@ -54,7 +56,7 @@ export function buildFixedLengthShape({
     text: trimmedText,
     font,
     isBold,
-    align: 'center',
+    align: PROSE_LINE_PATTERN.test(trimmedText) ? 'left' : 'center',
     size: MAX_FIXED_LENGTH_SIZE,
     isSideways: true,
     isWrapped: true,

@@ -1,5 +1,6 @@
 import { useDraft } from '@/hooks/useDraft';
 import { useServices } from '@/hooks/useServices';
+import { useStoredPhoto } from '@/hooks/useStoredPhoto';
 import { deleteFiles } from '@/services/deleteFiles';
 import { storeDraftPhoto } from '@/services/storeDraftPhoto';
 import { FULL_CROP, type CropRect, type Photo, type StoredPhoto } from '@/types/photo';
@@ -34,6 +35,6 @@ export function useImageDraft(tool: ImageTool) {
     if (draft.photo) await deleteFiles(fileStore, [draft.photo.path]);
   }
 
-  const photo = draft.photo && { ...draft.photo, uri: fileStore.getUri(draft.photo.path) };
+  const photo = useStoredPhoto(draft.photo);
   return { draft, photo, updateDraft, replacePhoto };
 }

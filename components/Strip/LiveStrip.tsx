@@ -10,22 +10,26 @@ import { getLengthMm } from '@/utils/stripGeometry';
 
 import LiveStripFrame from './LiveStripFrame';
 import Paper from './Paper';
+import SidewaysStripView from './SidewaysStripView';
 import StripView, { MAX_SHOWN_LENGTH_MM } from './StripView';
 
 interface LiveStripProps {
   /** Compared by value. Without content, blank paper shows `emptyMessage`. */
   document: StripDocument | null | undefined;
   emptyMessage?: string;
+  /** Lays the strip across the screen, for content that runs along the paper. */
+  isSideways?: boolean;
 }
 
 /** An editor's real output with its length. The previous strip stays until the next is ready. */
-export default function LiveStrip({ document, emptyMessage }: LiveStripProps) {
+export default function LiveStrip({ document, emptyMessage, isSideways = false }: LiveStripProps) {
   const { t } = useTranslation();
   const rendering = useStripBitmaps(document);
   const { value: bitmaps = [], error, isLoading } = rendering;
+  const Strip = isSideways ? SidewaysStripView : StripView;
   return (
-    <LiveStripFrame rendering={rendering}>
-      {bitmaps.length > 0 && <StripView bitmap={bitmaps[0]} />}
+    <LiveStripFrame rendering={rendering} style={isSideways && styles.sidewaysFrame}>
+      {bitmaps.length > 0 && <Strip bitmap={bitmaps[0]} />}
       {bitmaps.length === 0 && !error && (
         <Paper>
           <AppText variant="secondary" isCentered style={styles.placeholder}>
@@ -45,5 +49,6 @@ export default function LiveStrip({ document, emptyMessage }: LiveStripProps) {
 }
 
 const styles = StyleSheet.create({
+  sidewaysFrame: { maxWidth: '100%' },
   placeholder: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
 });

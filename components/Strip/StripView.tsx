@@ -10,7 +10,7 @@ import Paper from './Paper';
 import { BAND_LENGTH_MM, splitIntoBands } from './splitIntoBands';
 
 /** Only Print Preview virtualizes its bands, so other screens show the start of a long strip. */
-export const MAX_SHOWN_LENGTH_MM = 300;
+export const MAX_SHOWN_LENGTH_MM = 500;
 
 /** A bitmap on paper that fills the parent's width. */
 export default function StripView({ bitmap }: { bitmap: MonoBitmap }) {

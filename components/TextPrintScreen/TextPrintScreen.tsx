@@ -102,7 +102,11 @@ export default function TextPrintScreen() {
           onLengthChange={(value) => updateDraft({ lengthText: String(value) })}
         />
       )}
-      <LiveStrip document={document} emptyMessage={t(`textPrint.modeHints.${mode}`)} />
+      <LiveStrip
+        document={document}
+        isSideways={mode === 'banner' || mode === 'fixedLength'}
+        emptyMessage={t(`textPrint.modeHints.${mode}`)}
+      />
     </Screen>
   );
 }

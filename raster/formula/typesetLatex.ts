@@ -14,9 +14,13 @@ function loadMathJax(): typeof import('./mathJax') {
   return require('./mathJax') as typeof import('./mathJax');
 }
 
-// Display style gives fractions full-size digits, as in school textbooks.
+/** Gives fractions full-size digits, as in textbooks. Nothing may precede `\begin{align}`. */
+function applyDisplayStyle(source: string): string {
+  return source.trimStart().startsWith('\\begin') ? source : `\\displaystyle ${source}`;
+}
+
 const convertInlineFormula = memoize(
-  (source: string) => loadMathJax().convertInlineLatex(`\\displaystyle ${source}`),
+  (source: string) => loadMathJax().convertInlineLatex(applyDisplayStyle(source)),
   CACHED_FORMULA_COUNT,
 );
 

@@ -42,7 +42,7 @@ function typesetShape(
 
 function fitsBox(shape: SizedTextShape, { paragraph, height }: TypesetText): boolean {
   const box = getTextBox(shape);
-  if (height > box.height) return false;
+  if (height > box.height || paragraph.getLongestLine() > box.width) return false;
   if (!shape.isWrapped) return paragraph.getMaxIntrinsicWidth() <= box.width;
   // A word is broken only if it does not fit on a line at the default size.
   return shape.size <= DEFAULT_TEXT_SIZE || paragraph.getMinIntrinsicWidth() <= box.width;
