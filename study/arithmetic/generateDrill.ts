@@ -13,18 +13,17 @@ export type DrillFailure =
   { status: 'noOperation' } | { status: 'emptyPool'; operation: Operation };
 export type DrillResult = { status: 'generated'; problems: Problem[] } | DrillFailure;
 
-/** Returns `maxCount` distinct equations, or the whole pool when it is smaller. */
+/** Returns `problemCount` distinct equations, or the whole pool when it is smaller. */
 function sampleEquations(
   settings: DrillSettings,
-  maxCount: number,
   random: RandomGenerator,
 ): Equation[] {
   const equations: Equation[] = [];
   for (const equation of iterateEquationPool(settings, random)) {
     equations.push(equation);
-    if (equations.length >= maxCount) break;
+    if (equations.length >= settings.problemCount) break;
   }
-  return shuffleItems(equations, random);
+  return equations;
 }
 
 function selectUnknownTerm(form: ProblemForm, random: RandomGenerator): Problem['unknownTerm'] {
@@ -43,11 +42,10 @@ export function generateDrill(settings: DrillSettings, seed: number): DrillResul
   );
   if (emptyOperation) return { status: 'emptyPool', operation: emptyOperation };
 
-  const equations: Equation[] = [];
-  while (equations.length < settings.problemCount) {
-    equations.push(...sampleEquations(settings, settings.problemCount - equations.length, random));
-  }
-  const problems = equations.map((equation) => ({
+  const sample = sampleEquations(settings, random);
+  const passCount = Math.ceil(settings.problemCount / sample.length);
+  const equations = Array.from({ length: passCount }, () => shuffleItems(sample, random)).flat();
+  const problems = equations.slice(0, settings.problemCount).map((equation) => ({
     ...equation,
     unknownTerm: selectUnknownTerm(settings.form, random),
   }));

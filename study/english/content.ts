@@ -30,10 +30,10 @@ export function getWordBook(bookId: string): WordBook {
   return book;
 }
 
-let wordsByTerm: Map<string, Word> | undefined;
-
 /** Returns the dictionary entries of `terms`, in the same order. */
 export function findWords(terms: string[]): Word[] {
-  const index = (wordsByTerm ??= new Map(loadDictionary().map((word) => [word.term, word])));
-  return terms.flatMap((term) => index.get(term) ?? []);
+  const termSet = new Set(terms);
+  return loadDictionary()
+    .filter(({ term }) => termSet.has(term))
+    .sort((first, second) => terms.indexOf(first.term) - terms.indexOf(second.term));
 }
