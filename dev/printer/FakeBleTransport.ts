@@ -10,7 +10,6 @@ const RADIO_LATENCY_MS = 300;
 /** A Bluetooth adapter whose only devices are fake printers. */
 export class FakeBleTransport implements BleTransport {
   problem: BluetoothProblem | null = null;
-  permissionRequestCount = 0;
   private readonly stateListeners = new Set<() => void>();
 
   constructor(
@@ -30,8 +29,7 @@ export class FakeBleTransport implements BleTransport {
     this.stateListeners.forEach((listener) => listener());
   }
 
-  getProblem({ shouldRequestPermission }: { shouldRequestPermission: boolean }) {
-    if (shouldRequestPermission) this.permissionRequestCount++;
+  getProblem(): Promise<BluetoothProblem | null> {
     return Promise.resolve(this.isRadioUnavailable() ? this.problem : null);
   }
 

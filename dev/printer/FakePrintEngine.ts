@@ -1,6 +1,4 @@
-import { concatBytes } from '@/printer/bytes';
 import type { Clock } from '@/printer/clock';
-import type { MonoBitmap } from '@/types/bitmap';
 
 /** The paper that one job produced. */
 export interface FakePrintout {
@@ -20,10 +18,6 @@ interface BufferEntry {
   byteCount: number;
   durationMs: number;
   execute: () => void;
-}
-
-export function convertToBitmap({ rows }: FakePrintout): MonoBitmap {
-  return { rowCount: rows.length, bytes: concatBytes(rows) };
 }
 
 /** A finite receive buffer and a print head that drains it at a fixed speed. */

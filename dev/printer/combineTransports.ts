@@ -12,7 +12,7 @@ export function combineTransports(real: BleTransport, fake: FakeBleTransport): B
     async getProblem(options) {
       const problem = await real.getProblem(options);
       if (problem === 'unsupported') transports = [fake];
-      return problem && problem !== 'unsupported' ? problem : fake.getProblem(options);
+      return problem && problem !== 'unsupported' ? problem : fake.getProblem();
     },
     subscribeToAdapterState: (listener) =>
       combineCallbacks(transports.map((transport) => transport.subscribeToAdapterState(listener))),

@@ -1,11 +1,12 @@
 import { FakeBleTransport } from '@/dev/printer/FakeBleTransport';
-import { convertToBitmap, type FakePrintout } from '@/dev/printer/FakePrintEngine';
+import type { FakePrintout } from '@/dev/printer/FakePrintEngine';
 import { FakePrinter, type FakePrinterOptions } from '@/dev/printer/FakePrinter';
 import { BlePrinterLink } from '@/printer/BlePrinterLink';
 import type { BleAdvertisement } from '@/printer/BleTransport';
 import { detectPrinter } from '@/printer/detectPrinter';
 import type { RasterJob } from '@/printer/PrinterProtocol';
 import { getProtocol } from '@/printer/protocols';
+import { getRow } from '@/printer/rasterRows';
 import type { MonoBitmap } from '@/types/bitmap';
 import type { PrinterFamily } from '@/types/printer';
 import { BYTES_PER_ROW } from '@/utils/stripGeometry';
@@ -78,7 +79,5 @@ export function createPatternBitmap(rowCount: number, seed = 1): MonoBitmap {
 /** Whether `printout` is `bitmap` dot for dot, followed by nothing but blank padding rows. */
 export function isPrintoutOf(printout: FakePrintout | undefined, bitmap: MonoBitmap): boolean {
   if (!printout || printout.rows.length < bitmap.rowCount) return false;
-  return convertToBitmap(printout).bytes.every(
-    (value, index) => value === (index < bitmap.bytes.length ? bitmap.bytes[index] : 0),
-  );
+  return printout.rows.every((row, index) => Buffer.compare(row, getRow(bitmap, index)) === 0);
 }
