@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import HistoryCard from '@/components/PrintHistoryScreen/HistoryCard';
+import JobSheet from '@/components/PrintHistoryScreen/JobSheet';
 import Screen from '@/components/Screen';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
@@ -15,12 +17,14 @@ import { selectFinishedJobs } from '@/redux/printQueueSlice';
 export default function PrintHistoryRoute() {
   const { t } = useTranslation();
   const jobs = useAppSelector(selectFinishedJobs);
+  const [openJobId, setOpenJobId] = useState<number | null>(null);
+  const openJob = jobs.find(({ id }) => id === openJobId);
 
   return (
     <Screen title={t('printer.history.title')} isScrollable={false}>
       <FlatList
         data={jobs}
-        renderItem={({ item }) => <HistoryCard job={item} />}
+        renderItem={({ item }) => <HistoryCard job={item} onOpen={() => setOpenJobId(item.id)} />}
         keyExtractor={({ id }) => String(id)}
         windowSize={5}
         contentContainerStyle={layout.screenContent}
@@ -43,6 +47,7 @@ export default function PrintHistoryRoute() {
           )
         }
       />
+      {openJob && <JobSheet job={openJob} onClose={() => setOpenJobId(null)} />}
     </Screen>
   );
 }

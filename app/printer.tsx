@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import BluetoothProblemCard from '@/components/PrinterScreen/BluetoothProblemCard';
 import CurrentPrinterCard from '@/components/PrinterScreen/CurrentPrinterCard';
 import NearbySection from '@/components/PrinterScreen/NearbySection';
+import PrinterMenu from '@/components/PrinterScreen/PrinterMenu';
 import QueueSection from '@/components/PrinterScreen/QueueSection';
 import Screen from '@/components/Screen';
-import IconButton from '@/components/ui/IconButton';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import { findPrinter } from '@/redux/printerThunks';
 import { selectCurrentPrinter } from '@/redux/savedPrintersSlice';
@@ -23,19 +22,11 @@ export default function PrinterRoute() {
   }, [dispatch]);
 
   return (
-    <Screen
-      title={t('printer.title')}
-      headerAction={
-        <IconButton
-          icon="history"
-          label={t('printer.history.title')}
-          onPress={() => router.navigate('/print-history')}
-        />
-      }
-    >
+    <Screen title={t('printer.title')}>
       {printer && <CurrentPrinterCard printer={printer} />}
       <QueueSection />
       {bluetoothProblem ? <BluetoothProblemCard problem={bluetoothProblem} /> : <NearbySection />}
+      <PrinterMenu printer={printer} />
     </Screen>
   );
 }

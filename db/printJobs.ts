@@ -86,6 +86,10 @@ export async function insertPrintJobs(
   return jobs;
 }
 
+export async function deletePrintJob(transaction: Transaction, jobId: number): Promise<void> {
+  await transaction.delete(printJobs).where(eq(printJobs.id, jobId));
+}
+
 async function pruneHistory(transaction: Transaction): Promise<number[]> {
   const isJobFinished = inArray(printJobs.status, FINISHED_STATUSES);
   const retainedIds = transaction

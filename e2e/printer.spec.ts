@@ -3,6 +3,7 @@ import {
   connectFakePrinter,
   getPrinterChip,
   limitPaper,
+  openPrinterMenuItem,
   printTestPage,
   setBluetoothProblem,
   setPrinterCondition,
@@ -82,7 +83,7 @@ test('a queued job prints when its printer is switched on again', async ({ app }
 test('Reprint in the history prints the same dots', async ({ app }) => {
   await openConnectedPrinter(app);
   await printTestPage(app);
-  await app.tapControl('Print history');
+  await openPrinterMenuItem(app, 'history');
 
   await app.tapControl('Reprint Test page');
 

@@ -1,7 +1,7 @@
 import { FakePrinter } from '@/dev/printer/FakePrinter';
+import { createPatternBitmap } from '@/test/printer/createPatternBitmap';
 import {
   createConnectedFixture,
-  createPatternBitmap,
   createPrinterFixture,
   isPrintoutOf,
 } from '@/test/printer/printerFixture';

@@ -1,6 +1,6 @@
+import { createPatternBitmap } from '@/test/printer/createPatternBitmap';
 import {
   createConnectedFixture,
-  createPatternBitmap,
   FAMILY_MODEL_NAMES,
   isPrintoutOf,
 } from '@/test/printer/printerFixture';

@@ -1,9 +1,9 @@
 // Failures that users of other drivers reported. Each title cites the GitHub thread.
 import packageJson from '@/package.json';
+import { createPatternBitmap } from '@/test/printer/createPatternBitmap';
 import {
   createAdvertisement,
   createConnectedFixture,
-  createPatternBitmap,
   createPrinterFixture,
   isPrintoutOf,
 } from '@/test/printer/printerFixture';

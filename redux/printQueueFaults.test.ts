@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { createPatternBitmap, FAMILY_MODEL_NAMES } from '@/test/printer/printerFixture';
+import { createPatternBitmap } from '@/test/printer/createPatternBitmap';
+import { FAMILY_MODEL_NAMES } from '@/test/printer/printerFixture';
 import { createConnectedQueueFixture, type QueueFixture } from '@/test/printer/queueFixture';
 import type { PrintJob } from '@/types/printJob';
 

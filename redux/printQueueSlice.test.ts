@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { readJobBitmap } from '@/db/printJobs';
 import { sliceBitmap } from '@/raster/bitmap';
-import { createPatternBitmap } from '@/test/printer/printerFixture';
+import { createPatternBitmap } from '@/test/printer/createPatternBitmap';
 import {
   createConnectedQueueFixture,
   createQueueFixture,
@@ -11,7 +11,7 @@ import {
 import { showToast } from '@/utils/toast';
 
 import { refreshPrinter } from './printerThunks';
-import { selectFinishedJobs, selectPendingJobs } from './printQueueSlice';
+import { deleteFinishedJob, selectFinishedJobs, selectPendingJobs } from './printQueueSlice';
 import { cancelPrintJobs, reprintJob, retryPrintJob } from './printQueueThunks';
 import { updatePrinterSettings } from './savedPrintersSlice';
 
@@ -220,6 +220,16 @@ describe('history', () => {
     const storedIds = (await fixture.readStoredJobs()).map(({ id }) => id);
     expect(storedIds).toEqual([...jobIds.slice(0, 2), ...jobIds.slice(5)]);
     expect(selectFinishedJobs(fixture.store.getState())).toHaveLength(100);
+  });
+
+  it('deletes a finished job with its dots', async () => {
+    const { store, services, enqueueBitmap, runUntilIdle } = await createConnectedQueueFixture();
+    const [{ id }] = await enqueueBitmap(FIRST_BITMAP);
+    await runUntilIdle();
+    await store.dispatch(deleteFinishedJob(id));
+    expect(selectFinishedJobs(store.getState())).toEqual([]);
+    const read = services.database.runTransaction((transaction) => readJobBitmap(transaction, id));
+    await expect(read).rejects.toThrow('does not exist');
   });
 
   it('reprints one copy of a finished job', async () => {

@@ -6,7 +6,13 @@ import {
   isAnyOf,
 } from '@reduxjs/toolkit';
 
-import { applyJobEvent, insertPrintJobs, listPrintJobs, readJobBitmap } from '@/db/printJobs';
+import {
+  applyJobEvent,
+  deletePrintJob,
+  insertPrintJobs,
+  listPrintJobs,
+  readJobBitmap,
+} from '@/db/printJobs';
 import { getPrinterErrorCode } from '@/printer/PrinterError';
 import { isFinished, type JobEvent } from '@/printer/queueRules';
 import { validateBitmap } from '@/printer/rasterRows';
@@ -50,6 +56,12 @@ export const recordJobEvent = createAppThunk(
   'printQueue/recordJobEvent',
   ({ jobIds, event }: { jobIds: number[]; event: JobEvent }, { extra: { database } }) =>
     database.runTransaction((transaction) => applyJobEvent(transaction, jobIds, event)),
+);
+
+export const deleteFinishedJob = createAppThunk(
+  'printQueue/delete',
+  (jobId: number, { extra: { database } }) =>
+    database.runTransaction((transaction) => deletePrintJob(transaction, jobId)),
 );
 
 /** Sends the unfinished copies of a queued job, and stores the outcome of each before the next. */
@@ -97,6 +109,9 @@ const printQueueSlice = createSlice({
         jobsAdapter.removeMany(state, payload.prunedIds);
         if (meta.arg.event.type === 'completeCopy') state.copyPercent = 0;
       })
+      .addCase(deleteFinishedJob.fulfilled, (state, { meta }) =>
+        jobsAdapter.removeOne(state, meta.arg),
+      )
       .addCase(setCopyPercent, (state, { payload }) => {
         state.copyPercent = payload;
       })

@@ -17,6 +17,7 @@ import {
   selectPendingJobs,
   sendPrintJob,
 } from './printQueueSlice';
+import { retryPrintJob } from './printQueueThunks';
 import type { RootState } from './rootReducer';
 import { forgetPrinter } from './savedPrintersSlice';
 
@@ -65,6 +66,14 @@ export function registerPrinterListeners(startListening: StartListening): void {
       }
       showToast('info', i18next.t(isHeld ? 'printer.toasts.held' : 'printer.toasts.waiting'));
       router.navigate('/printer');
+    },
+  });
+
+  startListening({
+    actionCreator: retryPrintJob.pending,
+    effect: (_action, listenerApi) => {
+      const isConnected = selectIsConnected(listenerApi.getState());
+      showToast('info', i18next.t(`printer.toasts.${isConnected ? 'started' : 'waiting'}`));
     },
   });
 

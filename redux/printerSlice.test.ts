@@ -1,6 +1,6 @@
 import { selectChipState } from '@/components/Printer/selectChipState';
 import { FakePrinter } from '@/dev/printer/FakePrinter';
-import { createPatternBitmap } from '@/test/printer/printerFixture';
+import { createPatternBitmap } from '@/test/printer/createPatternBitmap';
 import { createConnectedQueueFixture, createQueueFixture } from '@/test/printer/queueFixture';
 
 import { resetAppState } from './actions';

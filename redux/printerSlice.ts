@@ -84,6 +84,8 @@ const printerSlice = createSlice({
     // Location services are needed to scan, not to connect.
     selectCanConnect: ({ bluetoothProblem }) =>
       bluetoothProblem === null || bluetoothProblem === 'locationOff',
+    selectIsConnectingTo: (state, printerId: string) =>
+      state.connectionAttempt?.printerId === printerId,
     selectIsConnected: (state) => state.status !== null && state.connectionAttempt === null,
     selectIsDisconnected: (state) => state.status === null && state.connectionAttempt === null,
   },
@@ -96,5 +98,6 @@ export const {
   setPrinterStatus,
   setScanState,
 } = printerSlice.actions;
-export const { selectCanConnect, selectIsConnected, selectIsDisconnected } = printerSlice.selectors;
+export const { selectCanConnect, selectIsConnected, selectIsConnectingTo, selectIsDisconnected } =
+  printerSlice.selectors;
 export default printerSlice.reducer;

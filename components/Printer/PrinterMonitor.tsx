@@ -37,6 +37,11 @@ export default function PrinterMonitor() {
     return () => clearInterval(intervalId);
   }, [dispatch, shouldPoll]);
 
+  // A job lowers the battery level, and cancelling one closes some printers' connections.
+  useEffect(() => {
+    if (!isSending) void dispatch(refreshPrinter());
+  }, [dispatch, isSending]);
+
   // Timers stop while the screen is locked. A refused wake lock does not affect the job.
   useEffect(() => {
     if (!isSending) return;

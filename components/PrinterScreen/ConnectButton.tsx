@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '@/components/ui/Button';
 import { useAppSelector } from '@/hooks/redux';
+import { selectIsConnectingTo } from '@/redux/printerSlice';
 
 interface ConnectButtonProps {
   device: { id: string; name: string };
@@ -10,9 +11,7 @@ interface ConnectButtonProps {
 
 export default function ConnectButton({ device, onPress }: ConnectButtonProps) {
   const { t } = useTranslation();
-  const isConnecting = useAppSelector(
-    (state) => state.printer.connectionAttempt?.printerId === device.id,
-  );
+  const isConnecting = useAppSelector((state) => selectIsConnectingTo(state, device.id));
   return (
     <Button
       label={t('printer.connect')}

@@ -1,23 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import DensityControl from '@/components/Printer/DensityControl';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
-import IconButton from '@/components/ui/IconButton';
 import ListRow from '@/components/ui/ListRow';
-import { colors, spacing } from '@/components/ui/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
-import { disconnectPrinter, selectCanConnect } from '@/redux/printerSlice';
-import {
-  type SavedPrinter,
-  selectSupportsDensity,
-  updatePrinterSettings,
-} from '@/redux/savedPrintersSlice';
+import { supportsDensity } from '@/printer/protocols';
+import { disconnectPrinter, selectCanConnect, selectIsConnectingTo } from '@/redux/printerSlice';
+import { type SavedPrinter, updatePrinterSettings } from '@/redux/savedPrintersSlice';
 
 import ConnectButton from './ConnectButton';
-import PrinterSettingsSheet from './PrinterSettingsSheet';
 import StatusTiles from './StatusTiles';
 import { useConnectPrinter } from './useConnectPrinter';
 
@@ -26,59 +18,48 @@ export default function CurrentPrinterCard({ printer }: { printer: SavedPrinter 
   const dispatch = useAppDispatch();
   const connectPrinter = useConnectPrinter();
   const status = useAppSelector((state) => state.printer.status);
-  const isConnecting = useAppSelector(
-    (state) => state.printer.connectionAttempt?.printerId === printer.id,
-  );
+  const isConnecting = useAppSelector((state) => selectIsConnectingTo(state, printer.id));
   const canConnect = useAppSelector(selectCanConnect);
-  const supportsDensity = useAppSelector(selectSupportsDensity);
-  const [isSettingsVisible, setIsSettingsVisible] = useState(false);
-  const offlineText = t(isConnecting ? 'printer.states.connecting' : 'printer.notConnected');
+  const name = printer.name || t('printer.unnamed');
+
+  if (!status) {
+    return (
+      <Card>
+        <ListRow
+          title={name}
+          subtitle={t(isConnecting ? 'printer.states.connecting' : 'printer.lastUsed')}
+          icon="printer-pos"
+          tone="gray"
+          accessory={
+            canConnect && <ConnectButton device={printer} onPress={() => connectPrinter(printer)} />
+          }
+        />
+      </Card>
+    );
+  }
 
   return (
     <Card>
       <ListRow
-        title={printer.name || t('printer.unnamed')}
-        subtitle={status ? t('printer.connected') : offlineText}
+        title={name}
+        subtitle={t('printer.connected')}
         icon="printer-pos"
-        tone={status ? 'green' : 'gray'}
         accessory={
-          <View style={styles.actions}>
-            {status && (
-              <Button
-                label={t('printer.disconnect')}
-                variant="text"
-                isCompact
-                onPress={() => dispatch(disconnectPrinter())}
-              />
-            )}
-            {!status && canConnect && (
-              <ConnectButton device={printer} onPress={() => connectPrinter(printer)} />
-            )}
-            <IconButton
-              icon="cog-outline"
-              label={t('printer.settings.title')}
-              color={colors.secondaryText}
-              onPress={() => setIsSettingsVisible(true)}
-            />
-          </View>
+          <Button
+            label={t('printer.disconnect')}
+            variant="text"
+            isCompact
+            onPress={() => dispatch(disconnectPrinter())}
+          />
         }
       />
-      {status && <StatusTiles status={status} />}
-      {status && supportsDensity && (
+      <StatusTiles status={status} />
+      {supportsDensity(printer.family) && (
         <DensityControl
           value={printer.density}
           onChange={(density) => dispatch(updatePrinterSettings({ density }))}
         />
       )}
-      <PrinterSettingsSheet
-        printer={printer}
-        isVisible={isSettingsVisible}
-        onClose={() => setIsSettingsVisible(false)}
-      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
-});

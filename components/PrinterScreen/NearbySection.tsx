@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import EmptyState from '@/components/ui/EmptyState';
 import SectionHeader from '@/components/ui/SectionHeader';
 import SwitchRow from '@/components/ui/SwitchRow';
-import { layout } from '@/components/ui/theme';
+import { colors, layout, MIN_TOUCH_SIZE } from '@/components/ui/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import { selectIsConnected } from '@/redux/printerSlice';
 import { scanPrinters } from '@/redux/printerThunks';
@@ -53,13 +54,16 @@ export default function NearbySection() {
   return (
     <View style={layout.column}>
       <SectionHeader title={t('printer.scan.title')}>
-        <Button
-          label={t(isScanning ? 'printer.scan.inProgress' : 'printer.scan.start')}
-          variant="text"
-          isCompact
-          isBusy={isScanning}
-          onPress={handleScan}
-        />
+        {isScanning ? (
+          <View style={[layout.row, styles.scanIndicator]}>
+            <ActivityIndicator color={colors.successText} />
+            <AppText variant="label" color={colors.backdropText}>
+              {t('printer.scan.inProgress')}
+            </AppText>
+          </View>
+        ) : (
+          <Button label={t('printer.scan.start')} variant="text" isCompact onPress={handleScan} />
+        )}
       </SectionHeader>
       {visibleDevices.map((device) => (
         <DeviceCard key={device.id} device={device} onConnect={() => handleConnect(device)} />
@@ -98,3 +102,7 @@ export default function NearbySection() {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  scanIndicator: { minHeight: MIN_TOUCH_SIZE },
+});

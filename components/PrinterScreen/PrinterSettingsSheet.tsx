@@ -6,10 +6,8 @@ import Button from '@/components/ui/Button';
 import ConfirmSheet from '@/components/ui/ConfirmSheet';
 import Stepper from '@/components/ui/Stepper';
 import { useAppDispatch } from '@/hooks/redux';
-import { useServices } from '@/hooks/useServices';
+import { usePrintNow } from '@/hooks/usePrintNow';
 import { MAX_FEED_LENGTH_MM } from '@/printer/PrinterProtocol';
-import { renderStrip } from '@/raster/renderStrip';
-import { enqueuePrintJobs } from '@/redux/printQueueSlice';
 import {
   forgetPrinter,
   type SavedPrinter,
@@ -33,7 +31,7 @@ export default function PrinterSettingsSheet({
 }: PrinterSettingsSheetProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { raster } = useServices();
+  const { printNow } = usePrintNow();
   const [isConfirmVisible, setIsConfirmVisible] = useState(false);
   const name = printer.name || t('printer.unnamed');
   const feedText = t('common.lengthMm', { lengthMm: printer.feedLengthMm });
@@ -49,16 +47,7 @@ export default function PrinterSettingsSheet({
       ],
       footer: t('printer.testPage.footer'),
     });
-    const bitmaps = await renderStrip(raster, document);
-    await dispatch(
-      enqueuePrintJobs({
-        title,
-        sourceType: 'text',
-        bitmaps,
-        density: printer.density,
-        copyCount: 1,
-      }),
-    ).unwrap();
+    await printNow({ title, sourceType: 'text', documents: [document] });
     onClose();
   }
 

@@ -2,6 +2,7 @@ import {
   connectFakePrinter,
   getPrinterChip,
   limitPaper,
+  openPrinterMenuItem,
   printTestPage,
   setBluetoothProblem,
   setPrinterCondition,
@@ -45,7 +46,7 @@ test('printer queue and history', async ({ app }) => {
   await getPrinterChip(app).click();
   await connectFakePrinter(app);
   await saveScreenshot(app, 'printer-ready');
-  await app.tapControl(app.t('printer.settings.title'));
+  await openPrinterMenuItem(app, 'settings');
   await saveScreenshot(app, 'printer-settings');
   await app.tapControl(app.t('common.close'));
 
@@ -69,6 +70,8 @@ test('printer queue and history', async ({ app }) => {
   await printTestPage(app);
   await saveScreenshot(app, 'printer-waiting');
   await app.tapControl(app.t('common.cancel'));
-  await app.tapControl(app.t('printer.history.title'));
+  await openPrinterMenuItem(app, 'history');
   await saveScreenshot(app, 'print-history-list');
+  await app.getText(app.t('printer.history.outcomes.printed')).click();
+  await saveScreenshot(app, 'print-history-detail');
 });

@@ -85,10 +85,18 @@ export async function setBluetoothProblem(
   await app.page.evaluate((value) => devBleTransport.setProblem(value), problem);
 }
 
+export async function openPrinterMenuItem(
+  app: AppDriver,
+  item: 'settings' | 'history',
+): Promise<void> {
+  await app.tapControl(new RegExp(`^${app.t(`printer.${item}.title`)}`));
+}
+
 /** Queues the test page from the Printer screen. */
 export async function printTestPage(app: AppDriver): Promise<void> {
-  await app.tapControl(app.t('printer.settings.title'));
+  await openPrinterMenuItem(app, 'settings');
   const printButton = app.getControl(app.t('printer.testPage.print'));
   await printButton.click();
   await printButton.waitFor({ state: 'hidden' });
+  await app.page.mouse.wheel(0, -10_000);
 }

@@ -67,7 +67,7 @@ function encodeJobStart(density: Density, profile: CatProfile): Uint8Array[] {
   ];
 }
 
-function* encodeRows(bitmap: MonoBitmap, profile: CatProfile): Generator<RasterPacket> {
+export function* encodeRows(bitmap: MonoBitmap, profile: CatProfile): Generator<RasterPacket> {
   for (let rowIndex = 0; rowIndex < bitmap.rowCount; rowIndex++) {
     if (profile.repeatsSpeed && rowIndex > 0 && rowIndex % SPEED_REPEAT_ROW_COUNT === 0) {
       yield { bytes: encodeCommand(Command.speed, [profile.speed]), rowCount: 0 };

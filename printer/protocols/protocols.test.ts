@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
+import { createPatternBitmap } from '@/test/printer/createPatternBitmap';
 import {
   createConnectedFixture,
-  createPatternBitmap,
   createPrinterFixture,
   isPrintoutOf,
 } from '@/test/printer/printerFixture';
