@@ -65,7 +65,7 @@ export async function createQueueFixture(name = 'X6h') {
     runUntilIdle: () => clock.runUntil(isIdle),
     connectPrinter: () =>
       clock.runUntilSettled(appProcess.store.dispatch(connectPrinter(identity)).unwrap()),
-    enqueueBitmap(bitmap: MonoBitmap, fields: Partial<PrintJobRequest> = {}) {
+    enqueueBitmap: (bitmap: MonoBitmap, fields: Partial<PrintJobRequest> = {}) => {
       const defaults = { title: 'Note', sourceType: 'note', density: 2, copyCount: 1 } as const;
       const request = { ...defaults, bitmaps: [bitmap], ...fields };
       return appProcess.store.dispatch(enqueuePrintJobs(request)).unwrap();
