@@ -5,12 +5,11 @@ import { encodeCropJpeg } from '@/raster/encodeCropJpeg';
 import { encodeRecognitionPng } from '@/raster/page';
 import { copyMatchFields } from '@/services/copyMatchFields';
 import { deleteFiles } from '@/services/deleteFiles';
-import { storeFile } from '@/services/storeFile';
+import { storeDraftPhoto } from '@/services/storeDraftPhoto';
 import type { AppServices } from '@/services/types';
 import type { PageSettings } from '@/types/page';
 import type { Photo, StoredPhoto } from '@/types/photo';
 import { formatLocalDate } from '@/utils/localDate';
-import { getPhotoExtension } from '@/utils/photoFiles';
 
 import {
   clearSavedQuestions,
@@ -24,19 +23,11 @@ import { createAppThunk } from './createAppThunk';
 import { addQuestion } from './mistakesSlice';
 import { updateSettings } from './settingsSlice';
 
-/** The draft has its own copy of the photo, because deleting a question deletes the question's. */
-const DRAFT_DIRECTORY = 'capture';
-const PHOTO_DIRECTORY = 'photos';
-
 /** Starts over with `photo`, or with no photo. */
 export const replaceCapturePhoto = createAppThunk(
   'capture/replacePhoto',
   async (photo: Photo | null, { dispatch, getState, extra: { fileStore } }) => {
-    const storedPhoto = photo && {
-      path: await storeFile(fileStore, photo.uri, DRAFT_DIRECTORY, getPhotoExtension(photo)),
-      width: photo.width,
-      height: photo.height,
-    };
+    const storedPhoto = photo && (await storeDraftPhoto(fileStore, photo));
     const previousPhoto = getState().capture.photo;
     dispatch(setCapturePhoto(storedPhoto));
     if (previousPhoto) await deleteFiles(fileStore, [previousPhoto.path]);
@@ -108,7 +99,8 @@ async function storePhotoFields(
 ) {
   const draftUri = fileStore.getUri(photo.path);
   // Every crop of one draft photo gets the same path, so that its questions share one file.
-  const photoPath = photo.path.replace(DRAFT_DIRECTORY, PHOTO_DIRECTORY);
+  // The draft keeps its own copy, because deleting those questions deletes this one.
+  const photoPath = `photos/${photo.path.slice(photo.path.lastIndexOf('/') + 1)}`;
   const thumbnailPath = `thumbnails/${nanoid()}.jpg`;
   await fileStore.writeFile(
     thumbnailPath,
