@@ -40,7 +40,8 @@ export default function TabsLayout() {
 
   return (
     <Tabs
-      backBehavior="history"
+      initialRouteName="index"
+      backBehavior="initialRoute"
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.actionText,

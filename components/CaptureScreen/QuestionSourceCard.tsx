@@ -44,7 +44,7 @@ export default function QuestionSourceCard({ photo }: { photo: Photo | null }) {
         {photo && !isRecognizing && !isEditing && (
           <View style={layout.row}>
             <AppText variant="secondary" numberOfLines={3} style={layout.fill}>
-              {text === '' ? t('capture.noText') : text}
+              {text === '' ? t('capture.noText') : text?.replaceAll('\n', ' ')}
             </AppText>
             <Button
               label={t('common.edit')}

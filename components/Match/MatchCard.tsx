@@ -14,7 +14,7 @@ import { colors, layout, radii, spacing } from '@/components/ui/theme';
 import type { NumberComparison } from '@/study/compareNumbers';
 
 /** The server gives a question that is not in the bank a score below this. */
-const MIN_MATCH_SCORE = 0.6;
+export const MIN_MATCH_SCORE = 0.6;
 
 interface MatchCardProps {
   match: QuestionMatch;

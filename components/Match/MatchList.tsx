@@ -2,10 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QuestionMatch } from '@/api/bankApi';
+import Button from '@/components/ui/Button';
 import ConfirmSheet from '@/components/ui/ConfirmSheet';
 import { compareNumbers } from '@/study/compareNumbers';
 
-import MatchCard from './MatchCard';
+import MatchCard, { MIN_MATCH_SCORE } from './MatchCard';
+
+const MIN_VISIBLE_COUNT = 2;
 
 interface MatchListProps {
   matches: QuestionMatch[];
@@ -19,10 +22,21 @@ interface MatchListProps {
 export default function MatchList({ matches, text, selectedMatch, onSelect }: MatchListProps) {
   const { t } = useTranslation();
   const [unconfirmedMatch, setUnconfirmedMatch] = useState<QuestionMatch | null>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  // Weak matches start collapsed, so that the choice to keep the photo stays in view.
+  const visibleMatches = matches.filter(
+    (match, index) =>
+      isExpanded ||
+      index < MIN_VISIBLE_COUNT ||
+      match.score >= MIN_MATCH_SCORE ||
+      match.id === selectedMatch?.id,
+  );
+  const hiddenCount = matches.length - visibleMatches.length;
 
   return (
     <>
-      {matches.map((match) => {
+      {visibleMatches.map((match) => {
         const comparison = compareNumbers(match.stem, text);
         const isSelected = match.id === selectedMatch?.id;
         const handlePress = comparison.isDifferent && !isSelected ? setUnconfirmedMatch : onSelect;
@@ -36,6 +50,15 @@ export default function MatchList({ matches, text, selectedMatch, onSelect }: Ma
           />
         );
       })}
+      {hiddenCount > 0 && (
+        <Button
+          label={t('match.showMore', { count: hiddenCount })}
+          icon="chevron-down"
+          variant="secondary"
+          isCompact
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       <ConfirmSheet
         title={t('match.confirm.title')}
         message={t('match.confirm.message')}

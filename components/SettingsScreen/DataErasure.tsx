@@ -55,12 +55,16 @@ export default function DataErasure() {
   return (
     <>
       <ListRow
+        icon="cellphone-remove"
+        tone="amber"
         title={t('me.erasure.eraseData.action')}
         subtitle={t('me.erasure.eraseData.subtitle')}
         onPress={() => openSheet('eraseData')}
       />
       {user && (
         <ListRow
+          icon="account-remove-outline"
+          tone="coral"
           title={t('me.erasure.deleteAccount.action')}
           subtitle={user.email}
           onPress={() => openSheet('deleteAccount')}

@@ -36,6 +36,7 @@ export default function GeneralSettings() {
           label={t('common.grade')}
           options={gradeOptions}
           columnCount={3}
+          chipLabel={settings.grade === null ? t('me.settings.chooseGrade') : undefined}
           value={settings.grade}
           onChange={(grade) => dispatch(updateSettings({ grade }))}
         />

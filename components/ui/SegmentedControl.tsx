@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import Chip from './Chip';
 import { spacing } from './theme';
@@ -18,6 +18,13 @@ interface SegmentedControlProps<Value> {
   columnCount?: number;
 }
 
+/** A few segments get equal widths. More than that are sized by their labels, so that they fit. */
+function getFlexBasis(optionCount: number, columnCount: number | undefined): DimensionValue {
+  // One more segment of this width would fit a row only if there were no gaps.
+  if (columnCount !== undefined) return `${100 / (columnCount + 1)}%`;
+  return optionCount <= 3 ? 0 : 'auto';
+}
+
 export default function SegmentedControl<Value>({
   label,
   options,
@@ -25,8 +32,7 @@ export default function SegmentedControl<Value>({
   onChange,
   columnCount,
 }: SegmentedControlProps<Value>) {
-  // One more segment of this width would fit a row only if there were no gaps.
-  const flexBasis = columnCount === undefined ? 'auto' : (`${100 / (columnCount + 1)}%` as const);
+  const flexBasis = getFlexBasis(options.length, columnCount);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -36,7 +42,7 @@ export default function SegmentedControl<Value>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.segment, { flexBasis, minWidth: `${100 / (options.length + 0.6)}%` }]}
+          style={[styles.segment, { flexBasis }]}
         />
       ))}
     </View>

@@ -41,7 +41,7 @@ export default function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  overlay: { pointerEvents: 'none' },
+  overlay: { overflow: 'hidden', pointerEvents: 'none' },
   toast: {
     maxWidth: '90%',
     paddingHorizontal: spacing.lg,

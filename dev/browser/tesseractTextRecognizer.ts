@@ -2,10 +2,10 @@ import { createWorker, OEM, type Worker } from 'tesseract.js';
 
 import type { RecognitionScript, TextRecognizer } from '@/services/types';
 
-const TESSERACT_LANGUAGES: Record<RecognitionScript, string[]> = {
-  chinese: ['chi_sim', 'eng'],
-  japanese: ['jpn'],
-  latin: ['eng'],
+const TESSERACT_LANGUAGES: Record<RecognitionScript, string> = {
+  chinese: 'chi_sim',
+  japanese: 'jpn',
+  latin: 'eng',
 };
 
 /** Tesseract separates Chinese and Japanese characters with spaces; ML Kit does not. */

@@ -17,7 +17,6 @@ export default {
   noText: 'No text was found. Type the question to search for it, or keep your photo.',
   text: 'Question text',
   textPlaceholder: 'Type or paste the question',
-  textRequired: 'Type the question first.',
   search: 'Search the question bank',
   matches: 'Matches',
   firstDetailsTitle: 'Which subject and grade?',
@@ -33,6 +32,5 @@ export default {
   alreadySaved: 'This question is already in your notebook. Saving adds it a second time.',
   saveAndPrint_one: 'Save and print',
   saveAndPrint_other: 'Save, print {{count}}',
-  saved: 'Saved to your notebook',
   savedWithPhotoOnly: 'Saved with your photo only',
 };

@@ -5,6 +5,8 @@ export default {
   hasFigure: 'With figure',
   showAnswer: 'Show answer',
   hideAnswer: 'Hide answer',
+  showMore_one: '{{count}} more similar question',
+  showMore_other: '{{count}} more similar questions',
   searching: 'Searching the question bank…',
   signedOut: 'Sign in to find a clean copy and its answer.',
   noMatch: 'No match in the question bank. Check the text, or keep your own version.',

@@ -14,6 +14,7 @@ export default {
   settings: {
     language: 'Language',
     systemLanguage: 'Same as phone',
+    chooseGrade: 'Choose',
     gradeDescription: 'For drills, lessons and exam papers',
     data: 'Your data',
     about: 'About',

@@ -16,7 +16,6 @@ export default {
   noText: '没有识别到文字。可以输入题目再搜索，或保留照片。',
   text: '题目文字',
   textPlaceholder: '输入或粘贴题目',
-  textRequired: '请先输入题目。',
   search: '搜索题库',
   matches: '匹配结果',
   firstDetailsTitle: '是哪个科目、哪个年级？',
@@ -31,6 +30,5 @@ export default {
   details: '题目信息',
   alreadySaved: '错题本里已经有这道题，保存会再添加一次。',
   saveAndPrint_other: '保存并打印',
-  saved: '已存入错题本',
   savedWithPhotoOnly: '搜索超时，已只保存照片',
 };

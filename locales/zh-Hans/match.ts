@@ -5,6 +5,7 @@ export default {
   hasFigure: '含配图',
   showAnswer: '查看答案',
   hideAnswer: '收起答案',
+  showMore_other: '还有 {{count}} 道相似题',
   searching: '正在题库中查找…',
   signedOut: '登录后可以查找原题和答案。',
   noMatch: '题库里没有找到这道题。可以核对文字，或保留自己的版本。',

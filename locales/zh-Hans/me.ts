@@ -14,6 +14,7 @@ export default {
   settings: {
     language: '语言',
     systemLanguage: '跟随手机',
+    chooseGrade: '请选择',
     gradeDescription: '用于口算、课文和试卷',
     data: '我的数据',
     about: '关于',
