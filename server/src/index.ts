@@ -3,6 +3,7 @@ import { runCommand } from './commands/runCommand.js';
 import { loadConfig } from './config.js';
 import { DocumentConverter } from './conversion/DocumentConverter.js';
 import { openDatabase, REQUEST_TIMEOUTS } from './db/database.js';
+import { verifyDatabase } from './db/verifyDatabase.js';
 import { systemClock, type AppDependencies } from './dependencies.js';
 import { startHttpServer } from './httpServer.js';
 import { createLogger } from './logger.js';
@@ -20,6 +21,7 @@ await runCommand(async () => {
     clock: systemClock,
     logger: createLogger(config.logLevel),
   };
+  await verifyDatabase(dependencies.database);
   const server = await startHttpServer(createApp(dependencies), config);
   dependencies.logger.info({ host: config.host, port: server.port }, 'listening');
   await runUntilShutdown(server, dependencies);

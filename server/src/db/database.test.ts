@@ -7,6 +7,7 @@ import { openDatabase, REQUEST_TIMEOUTS, runTransaction } from './database.js';
 import { isDatabaseUnavailable } from './databaseErrors.js';
 import { migrateDatabase } from './migrateDatabase.js';
 import { users } from './schema/accounts.js';
+import { verifyDatabase } from './verifyDatabase.js';
 
 const { database, url } = setUpDatabase();
 
@@ -54,6 +55,12 @@ describe('a database outage', () => {
     expect((await server.sendRequest('/questions/search?q=angle', { token })).status).toBe(200);
   });
 
+  it('does not prevent start-up', async () => {
+    await stopDatabase();
+
+    await expect(verifyDatabase(database)).resolves.toBeUndefined();
+  });
+
   it('leaks no connection from an interrupted transaction', async () => {
     const pendingTransaction = runTransaction(database, (transaction) =>
       transaction.execute(sql`select pg_terminate_backend(pg_backend_pid())`),
@@ -73,12 +80,23 @@ it('applies the statement timeout to request connections', async () => {
   expect(rows).toEqual([{ statement_timeout: '5s' }]);
 });
 
-it('lets two deployments migrate an empty database concurrently', async () => {
-  const empty = new TemporaryDatabase();
-  onTestFinished(() => empty.drop());
-  await createDatabaseIfMissing(empty.url);
+describe('an empty database', () => {
+  async function createEmptyDatabase() {
+    const temporaryDatabase = new TemporaryDatabase();
+    onTestFinished(() => temporaryDatabase.drop());
+    await createDatabaseIfMissing(temporaryDatabase.url);
+    return temporaryDatabase.database;
+  }
 
-  await Promise.all([migrateDatabase(empty.database), migrateDatabase(empty.database)]);
+  it('prevents start-up', async () => {
+    await expect(verifyDatabase(await createEmptyDatabase())).rejects.toThrow('sessions');
+  });
 
-  expect(await empty.database.$count(users)).toBe(0);
+  it('can be migrated by two deployments concurrently', async () => {
+    const emptyDatabase = await createEmptyDatabase();
+
+    await Promise.all([migrateDatabase(emptyDatabase), migrateDatabase(emptyDatabase)]);
+
+    expect(await emptyDatabase.$count(users)).toBe(0);
+  });
 });

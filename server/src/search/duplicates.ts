@@ -22,10 +22,13 @@ function haveEquivalentWording(left: Candidate, right: Candidate): boolean {
   // Another figure, or one word such as "largest" for "smallest", can make another question.
   if (!haveSameAnswer(left, right)) return false;
 
-  const leftText = prepareQuery(left.searchText);
+  const leftText = prepareText(left.searchText);
   const rightText = prepareText(right.searchText);
+  if (Math.abs(measureWidth(leftText) - measureWidth(rightText)) > MAX_DIFFERENCE_WIDTH)
+    return false;
+
   const width = Math.max(measureWidth(leftText), measureWidth(rightText));
-  const differenceWidth = width - alignTexts(leftText, rightText).score;
+  const differenceWidth = width - alignTexts(prepareQuery(left.searchText), rightText).score;
   return differenceWidth <= Math.min(MAX_DIFFERENCE_RATIO * width, MAX_DIFFERENCE_WIDTH);
 }
 

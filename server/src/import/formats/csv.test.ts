@@ -27,6 +27,12 @@ describe('layout', () => {
     ]);
   });
 
+  it('appends a single options column to the stem', async () => {
+    expect(await readCsv(`${HEADER},Choices\nmath,1,1+1=?,B,A. 1 B. 2`)).toMatchObject([
+      { stem: '1+1=?\nA. 1 B. 2' },
+    ]);
+  });
+
   it('appends option columns to the stem', async () => {
     expect(await readCsv(`${HEADER},选项A,选项B,选项C\nmath,1,1+1=?,B,1,2,`)).toMatchObject([
       { stem: '1+1=?\nA. 1\nB. 2' },

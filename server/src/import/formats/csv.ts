@@ -35,7 +35,7 @@ const rowSchema = z
 
 function convertRow(row: z.infer<typeof rowSchema>): Partial<QuestionRecord> {
   const options = OPTION_COLUMNS.flatMap((label) => (row[label] ? `${label}. ${row[label]}` : []));
-  const stem = [row.stem, ...options].join('\n');
+  const stem = [row.stem, row.options, ...options].filter(Boolean).join('\n');
   return {
     ...row,
     id: row.id ?? deriveQuestionId('csv', [row.subject, row.grade, stem, row.imageFile]),
