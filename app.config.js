@@ -16,7 +16,14 @@ module.exports = {
   locales: { en: './locales/native/en.json', 'zh-Hans': './locales/native/zh-Hans.json' },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // The Web Page tool opens http:// addresses; a development build loads from the local network.
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoadsInWebContent: true,
+        NSAllowsLocalNetworking: true,
+      },
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -30,6 +37,7 @@ module.exports = {
     'expo-router',
     'expo-sqlite',
     'expo-font',
+    './plugins/withCleartextTraffic',
     './plugins/withoutPushEntitlement',
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
     ['expo-secure-store', { faceIDPermission: false }],

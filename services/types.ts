@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 
 import type { BankApi } from '@/api/bankApi';
 import type { AppDatabase } from '@/db/database';
@@ -35,6 +35,20 @@ export interface DocumentService {
   PdfRendererView: ComponentType<RendererViewProps>;
   /** Returns the value with which `FormData` uploads a local file. */
   createUploadPart: (uri: string, name: string) => Promise<Blob>;
+}
+
+export interface WebPageHandle {
+  /** Returns a PNG of the part of the page that is on the screen. */
+  captureVisibleContent: () => Promise<Uint8Array>;
+}
+
+export interface WebPageViewProps {
+  url: string;
+  ref: Ref<WebPageHandle>;
+  /** Receives a fraction from 0 to 1, again for each link that the user follows. */
+  onProgress: (progress: number) => void;
+  /** `statusCode` is set when the site answered with an HTTP error. */
+  onError: (statusCode?: number) => void;
 }
 
 export interface TokenStore {
@@ -88,4 +102,5 @@ export interface AppServices {
   system: SystemService;
   textRecognizer: TextRecognizer;
   tokenStore: TokenStore;
+  WebPageView: ComponentType<WebPageViewProps>;
 }

@@ -36,6 +36,7 @@ export async function createTestServices() {
     },
     textRecognizer: { recognizeText: jest.fn(() => Promise.resolve('')) },
     tokenStore: createMemoryTokenStore(),
+    WebPageView: () => null,
   } satisfies AppServices;
 }
 

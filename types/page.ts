@@ -1,4 +1,4 @@
-import type { CropRect } from './photo';
+import { FULL_CROP, type CropRect } from './photo';
 
 /**
  * How a page is arranged on the strip.
@@ -33,7 +33,7 @@ export interface PageSettings {
 }
 
 export const DEFAULT_PAGE_SETTINGS: PageSettings = {
-  crop: { x: 0, y: 0, width: 1, height: 1 },
+  crop: FULL_CROP,
   removeRedInk: false,
   removeBlueInk: false,
   eraserStrokes: [],

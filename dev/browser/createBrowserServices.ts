@@ -10,6 +10,7 @@ import { FakeReminders } from '../FakeReminders';
 import { loadSampleNotebook } from '../samples/loadSampleNotebook';
 import { browserSystem } from './browserSystem';
 import { browserTokenStore } from './browserTokenStore';
+import BrowserWebPageView from './BrowserWebPageView';
 import { createBrowserFileStore } from './createBrowserFileStore';
 import { browserDocumentService } from './pdf/browserDocumentService';
 import { tesseractTextRecognizer } from './tesseractTextRecognizer';
@@ -27,6 +28,7 @@ export async function createBrowserServices(apiUrl: string): Promise<AppServices
     system: browserSystem,
     textRecognizer: tesseractTextRecognizer,
     tokenStore: browserTokenStore,
+    WebPageView: BrowserWebPageView,
   };
   if (new URLSearchParams(location.search).has('sample')) await loadSampleNotebook(services);
   return services;

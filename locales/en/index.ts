@@ -25,6 +25,8 @@ import templateExamples from './templateExamples';
 import templates from './templates';
 import textPrint from './textPrint';
 import study from './study';
+import scanner from './scanner';
+import webPage from './webPage';
 import tools from './tools';
 
 export default {
@@ -55,5 +57,7 @@ export default {
   templates,
   textPrint,
   study,
+  scanner,
+  webPage,
   tools,
 };

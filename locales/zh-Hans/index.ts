@@ -27,6 +27,8 @@ import templateExamples from './templateExamples';
 import templates from './templates';
 import textPrint from './textPrint';
 import study from './study';
+import scanner from './scanner';
+import webPage from './webPage';
 import tools from './tools';
 
 export default {
@@ -57,5 +59,7 @@ export default {
   templates,
   textPrint,
   study,
+  scanner,
+  webPage,
   tools,
 } satisfies Translation<typeof en>;

@@ -8,6 +8,7 @@ import { createDeviceRasterContext } from './createDeviceRasterContext';
 import { deviceReminders } from './deviceReminders';
 import { deleteTemporaryFiles, deviceFileStore } from './deviceFileStore';
 import { deviceSystem } from './deviceSystem';
+import DeviceWebPageView from './DeviceWebPageView';
 import { mlKitTextRecognizer } from './mlKitTextRecognizer';
 import { deviceDocumentService } from './pdf/deviceDocumentService';
 import { secureTokenStore } from './secureTokenStore';
@@ -25,5 +26,6 @@ export async function createDeviceServices(apiUrl: string): Promise<AppServices>
     system: deviceSystem,
     textRecognizer: mlKitTextRecognizer,
     tokenStore: secureTokenStore,
+    WebPageView: DeviceWebPageView,
   };
 }

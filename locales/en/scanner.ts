@@ -1,0 +1,21 @@
+export default {
+  cropHint: 'Drag the corners around what you want to print',
+  crop: 'Crop',
+  next: 'Next',
+  newScan: 'New scan',
+  output: 'Print as',
+  outputs: { image: 'Clean image', text: 'Text' },
+  language: 'Language of the page',
+  scripts: { chinese: 'Chinese', latin: 'English', japanese: 'Japanese' },
+  recognizing: 'Reading the page…',
+  text: 'Recognized text',
+  noText: 'No text was found. Try another language or a closer crop, or type it yourself.',
+  copy: 'Copy',
+  copied: 'Text copied',
+  recognizeAgain: 'Read again',
+  discard: {
+    title: 'Discard your edits?',
+    message: 'The changes that you made to the recognized text will be lost.',
+    confirm: 'Discard edits',
+  },
+};

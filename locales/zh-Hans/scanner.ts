@@ -1,0 +1,21 @@
+export default {
+  cropHint: '拖动四角，框出要打印的内容',
+  crop: '裁剪',
+  next: '下一步',
+  newScan: '重新扫描',
+  output: '打印方式',
+  outputs: { image: '清晰图片', text: '文字' },
+  language: '页面语言',
+  scripts: { chinese: '中文', latin: '英文', japanese: '日文' },
+  recognizing: '正在识别文字…',
+  text: '识别结果',
+  noText: '没有识别到文字。可以换一种语言、缩小裁剪范围，或直接输入。',
+  copy: '复制',
+  copied: '文字已复制',
+  recognizeAgain: '重新识别',
+  discard: {
+    title: '放弃修改？',
+    message: '你对识别结果所做的修改将会丢失。',
+    confirm: '放弃修改',
+  },
+};
