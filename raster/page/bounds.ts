@@ -1,3 +1,5 @@
+import type { Box } from '@/types/shape';
+
 /** An axis-aligned rectangle. `right` and `bottom` are exclusive. */
 export interface Bounds {
   left: number;
@@ -55,6 +57,10 @@ export function padBounds({ left, top, right, bottom }: Bounds, padding: number)
     right: right + padding,
     bottom: bottom + padding,
   };
+}
+
+export function toRect(bounds: Bounds): Box {
+  return { x: bounds.left, y: bounds.top, width: getWidth(bounds), height: getHeight(bounds) };
 }
 
 export function uniteBounds(items: Bounds[]): Bounds {

@@ -6,7 +6,7 @@ import { toSkiaMatrix } from '../matrix';
 import type { RenderScope } from '../renderScope';
 import type { PageAnalysis } from './analysis/analyzePage';
 import { binarizeInk } from './binarizeInk';
-import { getHeight, getWidth } from './bounds';
+import { toRect } from './bounds';
 import { createImagePaint } from './imagePaint';
 import type { Placement, StripLayout } from './layout/placement';
 
@@ -26,7 +26,7 @@ export function drawPlacements(
   skew: number,
   placements: Placement[],
 ): void {
-  const { skia, enums } = scope;
+  const { enums } = scope;
   const getPaint = memoize((scale: number) => {
     const paint = createImagePaint(scope, inkImage, scale);
     paint.setBlendMode(enums.BlendMode.Lighten);
@@ -36,8 +36,8 @@ export function drawPlacements(
     for (const source of sources) {
       canvas.save();
       canvas.concat(toSkiaMatrix(matrix));
-      const rect = skia.XYWHRect(source.left, source.top, getWidth(source), getHeight(source));
-      canvas.clipRect(rect, enums.ClipOp.Intersect, false);
+
+      canvas.clipRect(toRect(source), enums.ClipOp.Intersect, false);
       canvas.rotate((-skew * 180) / Math.PI, 0, 0);
       canvas.drawPaint(getPaint(scale));
       canvas.restore();
@@ -52,7 +52,7 @@ export async function drawLayout(
   layout: StripLayout,
 ): Promise<MonoBitmap> {
   const bitmap = createBitmap(layout.rowCount);
-  const inkLevel = page.inkLevel * (page.isDigital ? DIGITAL_INK_FACTOR : 1);
+  const inkLevel = page.inkLevel * (page.traits.isDigital ? DIGITAL_INK_FACTOR : 1);
   const inkImage = scope.trackObject(createSkiaImage(scope, page.ink));
   const surface = scope.trackObject(
     scope.createSurface(STRIP_WIDTH_DOTS, Math.min(layout.rowCount, BAND_ROW_COUNT) + 2),
@@ -69,7 +69,7 @@ export async function drawLayout(
     drawPlacements(scope, canvas, inkImage, page.skew, placements);
     canvas.restore();
     const band = sliceBitmap(bitmap, startRow, endRow);
-    binarizeInk(scope.readGrayPixels(surface), band.bytes, inkLevel, page.hasFilledAreas);
+    binarizeInk(scope.readGrayPixels(surface), band.bytes, inkLevel, page.traits.hasFilledAreas);
     await scope.yieldIfDue();
   }
 

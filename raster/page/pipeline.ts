@@ -46,7 +46,7 @@ async function createLoadedPage(
       runInRenderScope(context, async ({ yieldIfDue }) => {
         const ink = eraseStrokes(getInk(gains), crop, eraserStrokes);
         await yieldIfDue();
-        return analyzePage(ink, page, yieldIfDue);
+        return analyzePage(ink, page.traits, yieldIfDue);
       }),
     CACHED_VARIANT_COUNT,
   );

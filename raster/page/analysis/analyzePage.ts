@@ -7,7 +7,8 @@ import {
   uniteBounds,
 } from '../bounds';
 import type { GrayImage } from '../../grayImage';
-import type { FlatPage } from '../ink/flattenPage';
+import type { PageTraits } from '../ink/flattenPage';
+import { sumBy } from '../statistics';
 import { buildTextLine } from './buildTextLine';
 import { type Cluster, createCluster } from './cluster';
 import type { Component } from './findComponents';
@@ -21,10 +22,9 @@ import { measureLineScript, measurePageScript } from './measureScript';
 import { deskewComponent, measureSkew } from './skew';
 import { splitColumns } from './splitColumns';
 
-type PageKind = Pick<FlatPage, 'isDigital' | 'hasFilledAreas'>;
-
 /** All bounds are in page coordinates: pixels of `ink` after a rotation by `-skew`. */
-export interface PageAnalysis extends PageKind {
+export interface PageAnalysis {
+  traits: PageTraits;
   ink: GrayImage;
   inkLevel: number;
   skew: number;
@@ -78,10 +78,10 @@ function createFigure({ components }: Cluster): Figure {
 /** Finds the skew, columns, paragraphs, words and figures of a page. */
 export async function analyzePage(
   ink: GrayImage,
-  { isDigital, hasFilledAreas }: PageKind,
+  traits: PageTraits,
   yieldIfDue: () => Promise<void>,
 ): Promise<PageAnalysis> {
-  const { inkLevel, threshold, glyphHeight, ...measurement } = measureInk(ink, isDigital);
+  const { inkLevel, threshold, glyphHeight, ...measurement } = measureInk(ink, traits);
   await yieldIfDue();
 
   const skew = measureSkew(measurement.components, glyphHeight);
@@ -107,19 +107,25 @@ export async function analyzePage(
         segments,
         measureLineScript(segments, glyphHeight, script),
         script,
-        isDigital && skew === 0,
+        traits.isDigital && skew === 0,
       ),
     );
     return groupParagraphs(lines, figures.map(createFigure));
   });
+  // Where pen marks or table rules hold most of the text, the remaining lines are a poor sample.
+  const textPartCount = sumBy(
+    columns.flatMap(({ lines }) => lines),
+    (line) => line.components.length,
+  );
+  const characterSize =
+    textPartCount > components.length / 3 ? script.characterSize : 1.1 * glyphHeight;
   const contentBounds = padBounds(uniteBounds([...elements, ...frames]), 2);
   return {
     ink,
     inkLevel,
-    isDigital,
-    hasFilledAreas,
+    traits,
     skew,
-    characterSize: script.characterSize,
+    characterSize,
     contentBounds,
     elements,
   };

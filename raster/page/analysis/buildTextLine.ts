@@ -1,5 +1,6 @@
 import { type Bounds, getCenterX, getHeight, getWidth, uniteBounds } from '../bounds';
 import { getMedian } from '../statistics';
+import type { Segment } from './findSegments';
 import { findWords } from './findWords';
 import type { ScriptMetrics } from './measureScript';
 
@@ -56,7 +57,7 @@ function getTrailingGap(
 
 /** `isLevel` skips the measurement of curl, which a digital page cannot have. */
 export function buildTextLine(
-  segments: Bounds[],
+  segments: Segment[],
   script: ScriptMetrics,
   pageScript: ScriptMetrics,
   isLevel: boolean,
@@ -76,10 +77,11 @@ export function buildTextLine(
     for (const part of parts.filter((candidate) => getHeight(candidate) > minHeight)) {
       deviations.push(Math.abs(part.bottom - baseline - slope * (getCenterX(part) - x)));
     }
-    return { ...bounds, baseline, slope };
+    const bottom = Math.max(...parts.map((part) => part.underlineBottom ?? part.bottom));
+    return { ...bounds, bottom, baseline, slope };
   });
   return {
-    ...uniteBounds(segments),
+    ...uniteBounds(words),
     ...script,
     words,
     trailingGap: getTrailingGap(

@@ -1,18 +1,17 @@
 import {
   type Bounds,
-  getCenterX,
   getCenterY,
   getDistance,
   getHeight,
   getHorizontalGap,
-  getVerticalGap,
   getVerticalOverlap,
   getWidth,
   splitAtGaps,
   uniteBounds,
 } from '../bounds';
-import { findMinimum } from '../statistics';
-import { type Cluster, createCluster, groupNeighbors, mergeClusters } from './cluster';
+import { sumBy } from '../statistics';
+import { attachMarks, joinStackedFragments, MAX_MARK_HEIGHT } from './attachFragments';
+import { type Cluster, createCluster, groupNeighbors } from './cluster';
 import type { Component } from './findComponents';
 
 // Lengths are multiples of the page's glyph height.
@@ -21,8 +20,6 @@ const MAX_REGULAR_HEIGHT = 1.6;
 const MAX_INLINE_HEIGHT = 3.5;
 const MAX_BRACKET_WIDTH = 1.5;
 const MAX_BRACKET_HEIGHT = 9;
-const MAX_MARK_HEIGHT = 0.5;
-const MAX_ATTACHMENT_GAP = 0.75;
 const MIN_AXIS_WIDTH = 8;
 
 export interface Fragments {
@@ -57,64 +54,21 @@ function findTouchedLines(
     .filter((line) => getHeight(line) > MAX_MARK_HEIGHT * glyphHeight);
 }
 
-/** Joins each dot, accent and punctuation mark that stands alone to the nearest fragment. */
-function attachMarks(fragments: Cluster[], glyphHeight: number): Cluster[] {
-  const isAttached = (mark: Cluster, host: Cluster) => {
-    if (getDistance(mark, host) >= MAX_ATTACHMENT_GAP * glyphHeight) return false;
-    const isUnderline =
-      mark.top > getCenterY(host) && getVerticalGap(mark, host) < 0.35 * glyphHeight;
-    return isUnderline || getWidth(mark) < MIN_AXIS_WIDTH * glyphHeight;
-  };
-  const isMark = (fragment: Cluster) => getHeight(fragment) < MAX_MARK_HEIGHT * glyphHeight;
-  const groups = fragments.filter((fragment) => !isMark(fragment)).map((host) => [host]);
-  const isolatedMarks = fragments.filter(isMark).filter((mark) => {
-    const group = findMinimum(
-      groups.filter(([host]) => isAttached(mark, host)),
-      ([host]) => {
-        const neighbors = host.components.filter(
-          (component) => getHorizontalGap(mark, component) < 2 * glyphHeight,
-        );
-        return getVerticalGap(mark, uniteBounds(neighbors));
-      },
-    );
-    group?.push(mark);
-    return !group;
-  });
-  return [...groups.map(mergeClusters), ...isolatedMarks];
-}
-
-/** Tests whether `term` is centred just above or below a horizontal bar of `fragment`. */
-function isFractionTerm(term: Cluster, fragment: Cluster, glyphHeight: number): boolean {
-  const tolerance = 0.3 * glyphHeight;
-  return (
-    getWidth(term) < getWidth(fragment) + tolerance &&
-    fragment.components.some(
-      (bar) =>
-        getWidth(term) < getWidth(bar) + tolerance &&
-        getHeight(bar) < Math.min(tolerance, getWidth(bar) / 3) &&
-        Math.abs(getCenterX(bar) - getCenterX(term)) < tolerance &&
-        getVerticalGap(bar, term) < MAX_ATTACHMENT_GAP * glyphHeight,
-    )
+/** Tests for a long line with ticks or arrowheads, such as a number line, that underlines nothing. */
+function isAxis(component: Component, fragments: Cluster[], glyphHeight: number): boolean {
+  const width = getWidth(component);
+  const minHeight = Math.max(0.3 * glyphHeight, (4 * component.pixelCount) / width);
+  const underlinedWidth = sumBy(
+    fragments.filter(
+      (text) => text.top < component.top && getDistance(text, component) < 0.4 * glyphHeight,
+    ),
+    getWidth,
   );
-}
-
-/** Tests for a part that almost touches `fragment`, such as the loop of a worn "g". */
-function isDetachedPart(part: Cluster, fragment: Cluster, glyphHeight: number): boolean {
   return (
-    getWidth(part) < 2.5 * glyphHeight &&
-    getHeight(part) < 0.8 * glyphHeight &&
-    fragment.components.some((component) => getDistance(component, part) < 0.2 * glyphHeight)
+    width >= MIN_AXIS_WIDTH * glyphHeight &&
+    getHeight(component) > minHeight &&
+    underlinedWidth < width / 2
   );
-}
-
-function joinStackedFragments(fragments: Cluster[], glyphHeight: number): Cluster[] {
-  const belongsTo = (part: Cluster, fragment: Cluster) =>
-    isFractionTerm(part, fragment, glyphHeight) || isDetachedPart(part, fragment, glyphHeight);
-  return groupNeighbors(
-    fragments,
-    { x: 0, y: MAX_ATTACHMENT_GAP * glyphHeight },
-    (first, second) => belongsTo(first, second) || belongsTo(second, first),
-  ).map(mergeClusters);
 }
 
 /** Separates text from graphics, and chains the text's glyphs from left to right. */
@@ -142,13 +96,10 @@ export function findFragments(components: Component[], glyphHeight: number): Fra
     } else if (isBracket) {
       glyphs.push(component);
     } else {
-      const thickness = component.pixelCount / getWidth(component);
-      const isAxis =
-        width >= MIN_AXIS_WIDTH &&
-        lines.length === 0 &&
-        getHeight(component) > 4 * thickness &&
-        height > 0.3;
-      const isGraphic = height > MAX_INLINE_HEIGHT || lines.length > 1 || isAxis;
+      const isGraphic =
+        height > MAX_INLINE_HEIGHT ||
+        lines.length > 1 ||
+        (lines.length === 0 && isAxis(component, regularFragments, glyphHeight));
       (isGraphic ? graphics : glyphs).push(component);
     }
   }

@@ -1,4 +1,5 @@
-import { type Bounds, getWidth } from '../bounds';
+import { type Bounds, getHorizontalGap, getWidth } from '../bounds';
+import { getQuantile } from '../statistics';
 import type { GrayImage } from '../../grayImage';
 import type { Cluster } from './cluster';
 
@@ -15,6 +16,8 @@ export interface InkSource {
 /** Consecutive inked columns of a line: a letter, a character, a radical or a whole fraction. */
 export interface Segment extends Bounds {
   denseColumnCount: number;
+  /** The lower edge of an underline, which the bounds exclude. */
+  underlineBottom?: number;
 }
 
 /** Per column of a line: the extent of its ink and the number of strokes that it crosses. */
@@ -25,7 +28,12 @@ interface ColumnProfile {
   strokeCounts: Uint8Array;
 }
 
-function measureColumns(line: Cluster, { ink, threshold, skew }: InkSource): ColumnProfile {
+/** Ignores the ink of each column that lies below `maxYs[column]`. */
+function measureColumns(
+  line: Cluster,
+  { ink, threshold, skew }: InkSource,
+  maxYs?: Float32Array,
+): ColumnProfile {
   const { width, pixels } = ink;
   const left = Math.floor(line.left);
   const columnCount = Math.ceil(line.right) - left;
@@ -42,9 +50,9 @@ function measureColumns(line: Cluster, { ink, threshold, skew }: InkSource): Col
       let y = (imageY + 0.5) * cosine - (startX + 0.5) * sine;
       const aboveEnd = (imageY - 1) * width + runs[index + 2];
       for (let above = (imageY - 1) * width + startX; above < aboveEnd; above++) {
+        const column = x | 0;
         // A component that was split between two lines has runs outside its bounds.
-        if (y >= top && y <= bottom) {
-          const column = x | 0;
+        if (y >= top && y <= bottom && (!maxYs || y < maxYs[column])) {
           if (y < tops[column]) tops[column] = y;
           if (y > bottoms[column]) bottoms[column] = y;
           if (above < 0 || pixels[above] < threshold) strokeCounts[column]++;
@@ -57,20 +65,14 @@ function measureColumns(line: Cluster, { ink, threshold, skew }: InkSource): Col
   return { left, tops, bottoms, strokeCounts };
 }
 
-function collectSegments(
-  profile: ColumnProfile,
-  range: Bounds,
-  isIncluded: (column: number) => boolean,
-): Segment[] {
-  const { left, tops, bottoms, strokeCounts } = profile;
+function collectSegments({ left, tops, bottoms, strokeCounts }: ColumnProfile): Segment[] {
   const segments: Segment[] = [];
-  const endColumn = Math.ceil(range.right) - left;
-  for (let column = Math.floor(range.left) - left; column < endColumn; column++) {
+  for (let column = 0; column < tops.length; column++) {
     const startColumn = column;
     let top = Infinity;
     let bottom = -Infinity;
     let denseColumnCount = 0;
-    for (; column < endColumn && isIncluded(column); column++) {
+    for (; column < tops.length && tops[column] <= bottoms[column]; column++) {
       if (tops[column] < top) top = tops[column];
       if (bottoms[column] > bottom) bottom = bottoms[column];
       if (strokeCounts[column] >= DENSE_STROKE_COUNT) denseColumnCount++;
@@ -87,21 +89,49 @@ function collectSegments(
   return segments;
 }
 
+/** Tests whether the lower edge of `segment` is one straight line. */
+function isUnderlined(
+  segment: Segment,
+  { left, bottoms }: ColumnProfile,
+  glyphHeight: number,
+): boolean {
+  const width = getWidth(segment);
+  if (width < 2 * glyphHeight) return false;
+  const columnBottoms = Array.from(bottoms.subarray(segment.left - left, segment.right - left));
+  const spread = getQuantile(columnBottoms, 0.9) - getQuantile(columnBottoms, 0.03);
+  return spread < 0.1 * glyphHeight + 0.02 * width;
+}
+
+/** Returns the stretches of an underline that have no text above them. */
+function findAnswerBlanks(underlined: Segment, glyphs: Segment[], glyphHeight: number): Segment[] {
+  const lefts = [underlined.left, ...glyphs.map((glyph) => glyph.right)];
+  const rights = [...glyphs.map((glyph) => glyph.left), underlined.right];
+  const top = glyphs.length === 0 ? underlined.top : underlined.bottom - 0.25 * glyphHeight;
+  return lefts
+    .map((left, index) => ({ ...underlined, left, top, right: rights[index], denseColumnCount: 0 }))
+    .filter((blank) => getWidth(blank) > glyphHeight);
+}
+
 /** Splits a line at its blank columns. A column that holds only an underline counts as blank. */
 export function findSegments(line: Cluster, source: InkSource, glyphHeight: number): Segment[] {
   const profile = measureColumns(line, source);
-  const { tops, bottoms } = profile;
-  return collectSegments(profile, line, (column) => tops[column] <= bottoms[column]).flatMap(
-    (segment) => {
-      if (getWidth(segment) < 4 * glyphHeight) return [segment];
-      const isUnderline = (column: number) =>
-        bottoms[column] - tops[column] < 0.2 * glyphHeight &&
-        segment.bottom - bottoms[column] < 0.3 * glyphHeight;
-      const glyphs = collectSegments(profile, segment, (column) => !isUnderline(column));
-      const answerBlanks = collectSegments(profile, segment, isUnderline).filter(
-        (blank) => getWidth(blank) > 0.8 * glyphHeight,
-      );
-      return [...glyphs, ...answerBlanks].sort((first, second) => first.left - second.left);
-    },
+  const segments = collectSegments(profile);
+  const underlinedSegments = segments.filter((segment) =>
+    isUnderlined(segment, profile, glyphHeight),
   );
+  if (underlinedSegments.length === 0) return segments;
+
+  const underlineTops = profile.bottoms.map((bottom) => bottom - 0.2 * glyphHeight);
+  const upperSegments = collectSegments(measureColumns(line, source, underlineTops));
+  return segments.flatMap((segment) => {
+    if (!underlinedSegments.includes(segment)) return [segment];
+    const glyphs = upperSegments
+      .filter((glyph) => getHorizontalGap(glyph, segment) < 0)
+      .map((glyph) => ({ ...glyph, underlineBottom: segment.bottom }));
+    const parts = [...glyphs, ...findAnswerBlanks(segment, glyphs, glyphHeight)];
+    parts.sort((first, second) => first.left - second.left);
+    parts[0].left = segment.left;
+    parts[parts.length - 1].right = segment.right;
+    return parts;
+  });
 }

@@ -1,6 +1,8 @@
 import { type Bounds, getHeight, getWidth, uniteBounds } from '../bounds';
 import { findMinimum, getMedian } from '../statistics';
+import type { Segment } from './findSegments';
 import type { ScriptMetrics } from './measureScript';
+import { splitWhere } from './splitWhere';
 
 // Lengths are multiples of the line's character size.
 const MAX_CHARACTER_WIDTH = 1.12;
@@ -53,10 +55,22 @@ function separatesPunctuation(segments: Bounds[], index: number, size: number): 
   const gap = getGap(segments, index);
   const isPunctuation = (segment: Bounds, outerGap: number) =>
     getWidth(segment) < MAX_PUNCTUATION_WIDTH * size && outerGap > Math.max(gap, 0.35 * size);
+  const isFullStop = getHeight(segments[index]) < 0.4 * size;
   return (
-    gap < 0.6 * size &&
+    gap < (isFullStop ? 1 : 0.6) * size &&
     (isPunctuation(segments[index], getGap(segments, index + 1)) ||
       isPunctuation(segments[index - 1], getGap(segments, index - 1)))
+  );
+}
+
+/** Tests whether the gap is the space for an answer between two brackets. */
+function separatesBrackets(segments: Bounds[], index: number, size: number): boolean {
+  const isBracket = (segment: Bounds) =>
+    getWidth(segment) < 0.4 * size && getHeight(segment) > 0.9 * size;
+  return (
+    getGap(segments, index) < 5 * size &&
+    isBracket(segments[index - 1]) &&
+    isBracket(segments[index])
   );
 }
 
@@ -74,9 +88,9 @@ function separatesStack(
 
 /** Splits a word that is too long, such as an address or a formula, at its safest wide gap. */
 function splitLongWord(
-  word: Bounds[],
+  word: Segment[],
   { characterSize, isIdeographic }: ScriptMetrics,
-): Bounds[][] {
+): Segment[][] {
   const bounds = uniteBounds(word);
   const isStack = getHeight(bounds) > 2.6 * characterSize;
   if (getWidth(bounds) <= MAX_WORD_WIDTH * characterSize || isStack) return [word];
@@ -99,10 +113,10 @@ function splitLongWord(
  * fractions, and Chinese characters with their punctuation. A doubtful gap is never a break.
  */
 export function findWords(
-  segments: Bounds[],
+  segments: Segment[],
   line: ScriptMetrics,
   page: ScriptMetrics,
-): Bounds[][] {
+): Segment[][] {
   const size = line.characterSize;
   const spaces = segments
     .map((_, index) => getGap(segments, index))
@@ -114,6 +128,7 @@ export function findWords(
 
   function isBreak(index: number): boolean {
     if (separatesStack(segments, stacks, index, size)) return false;
+    if (separatesBrackets(segments, index, size)) return false;
     if (line.isIdeographic || page.isIdeographic) {
       if (maySplitCharacter(segments, index, size)) return false;
       if (separatesPunctuation(segments, index, size)) return false;
@@ -125,10 +140,5 @@ export function findWords(
     );
   }
 
-  const words: Bounds[][] = [];
-  segments.forEach((segment, index) => {
-    if (index === 0 || isBreak(index)) words.push([]);
-    words[words.length - 1].push(segment);
-  });
-  return words.flatMap((word) => splitLongWord(word, line));
+  return splitWhere(segments, isBreak).flatMap((word) => splitLongWord(word, line));
 }

@@ -1,7 +1,7 @@
 import {
   type Bounds,
   getCenterX,
-  getCenterY,
+  getHorizontalGap,
   getVerticalGap,
   getWidth,
   splitAtGaps,
@@ -9,9 +9,11 @@ import {
 } from '../bounds';
 import { getQuantile } from '../statistics';
 import type { TextLine } from './buildTextLine';
+import { splitWhere } from './splitWhere';
 
 // Lengths are multiples of the line's character size.
 const MIN_WRAPPED_LINE_WIDTH = 10;
+const MAX_ALIGNED_LINE_WIDTH = 10;
 const MIN_INDENT = 0.8;
 const MIN_TAB_WIDTH = 3;
 
@@ -19,6 +21,8 @@ export interface Paragraph extends Bounds {
   type: 'paragraph';
   lines: TextLine[];
   isCentered: boolean;
+  /** The offset in pixels that keeps a short line aligned with its neighbours, as in a column sum. */
+  indent: number;
 }
 
 /** A drawing, picture or table, which is never split. */
@@ -52,13 +56,32 @@ function isWrapped(line: TextLine, nextLine: TextLine, column: Bounds, figures: 
   );
 }
 
-function createParagraph(lines: TextLine[], column: Bounds): Paragraph {
-  const bounds = uniteBounds(lines);
-  const size = lines[0].characterSize;
-  const isCentered =
-    bounds.left - column.left > 2.5 * size &&
-    Math.abs(getCenterX(bounds) - getCenterX(column)) < 1.5 * size;
-  return { type: 'paragraph', ...bounds, lines, isCentered };
+function createParagraphs(groups: TextLine[][], column: Bounds): Paragraph[] {
+  const blocks = groups.map((lines) => ({ ...uniteBounds(lines), lines }));
+  const isShort = (index: number) =>
+    getWidth(blocks[index]) < MAX_ALIGNED_LINE_WIDTH * groups[index][0].characterSize;
+  const stacks = splitWhere(
+    blocks,
+    (index) =>
+      !isShort(index - 1) ||
+      !isShort(index) ||
+      getHorizontalGap(blocks[index - 1], blocks[index]) > 0,
+  );
+  return stacks.flatMap((stack) => {
+    const stackBounds = uniteBounds(stack);
+    const size = stack[0].lines[0].characterSize;
+    const isCentered = stack.every(
+      (block) =>
+        block.left - column.left > 2.5 * size &&
+        Math.abs(getCenterX(block) - getCenterX(column)) < size,
+    );
+    return stack.map((block) => ({
+      type: 'paragraph',
+      ...block,
+      isCentered,
+      indent: block.left - stackBounds.left,
+    }));
+  });
 }
 
 /** Groups the lines of one column into paragraphs, and puts each figure after the text beside it. */
@@ -96,12 +119,12 @@ export function groupParagraphs(lines: TextLine[], figures: Figure[]): PageEleme
     groups[groups.length - 1].push(line);
   });
 
-  const paragraphRows = groups.map((group) => ({
-    y: group[0].top,
-    elements: [createParagraph(group, column)],
+  const paragraphRows = createParagraphs(groups, column).map((paragraph) => ({
+    y: paragraph.top,
+    elements: [paragraph],
   }));
   const figureRows = splitAtGaps(figures, 'y', 0).map((row) => ({
-    y: getCenterY(uniteBounds(row)),
+    y: uniteBounds(row).bottom,
     elements: splitAtGaps(row, 'x', 0).flat(),
   }));
   return [...paragraphRows, ...figureRows]

@@ -1,13 +1,18 @@
+import { clamp } from '@/utils/clamp';
+
 import {
   type Bounds,
   getCenterY,
   getHeight,
   getHorizontalGap,
+  getVerticalGap,
   getVerticalOverlap,
+  getWidth,
   uniteBounds,
 } from '../bounds';
-import { findMinimum } from '../statistics';
+import { findMinimum, getQuantile } from '../statistics';
 import { type Cluster, mergeClusters } from './cluster';
+import { splitWhere } from './splitWhere';
 
 const MIN_OVERLAP = 0.45;
 
@@ -16,13 +21,28 @@ const MIN_OVERLAP = 0.45;
  * bracket counts from further away, so that it collects the rows that it encloses.
  */
 function getLocalBounds(cluster: Cluster, x: number, glyphHeight: number): Bounds {
-  const nearestX = Math.min(x, cluster.right);
-  const position = { ...cluster, left: nearestX, right: nearestX };
+  const glyphs = cluster.components.filter((component) => getHeight(component) > 0.4 * glyphHeight);
+  if (glyphs.length === 0) {
+    const isAnswerBlank = getWidth(cluster) > glyphHeight && getHeight(cluster) < 0.4 * glyphHeight;
+    return isAnswerBlank ? { ...cluster, top: cluster.bottom - 0.8 * glyphHeight } : cluster;
+  }
+  const { left, right } = uniteBounds(glyphs);
+  const position = { ...cluster, left: clamp(x, left, right), right: clamp(x, left, right) };
   return uniteBounds(
-    cluster.components.filter((component) => {
+    glyphs.filter((component) => {
       const isBracket = getHeight(component) > 2.2 * glyphHeight;
       return getHorizontalGap(component, position) < (isBracket ? 25 : 4) * glyphHeight;
     }),
+  );
+}
+
+/** Tests for pinyin or furigana: small letters close above a line of the same extent. */
+function isPhonetic(upper: Cluster, lower: Cluster): boolean {
+  const size = getQuantile(lower.components.map(getHeight), 0.8);
+  return (
+    getVerticalGap(upper, lower) < 0.4 * size &&
+    getQuantile(upper.components.map(getHeight), 0.8) < 0.6 * size &&
+    Math.abs(upper.left - lower.left) + Math.abs(upper.right - lower.right) < 4 * size
   );
 }
 
@@ -41,5 +61,8 @@ export function joinLines(fragments: Cluster[], glyphHeight: number): Cluster[] 
     if (match) lines[lines.indexOf(match.line)] = mergeClusters([match.line, fragment]);
     else lines.push(fragment);
   }
-  return lines.sort((first, second) => getCenterY(first) - getCenterY(second));
+  lines.sort((first, second) => getCenterY(first) - getCenterY(second));
+  return splitWhere(lines, (index) => !isPhonetic(lines[index - 1], lines[index])).map(
+    mergeClusters,
+  );
 }

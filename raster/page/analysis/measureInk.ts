@@ -1,5 +1,8 @@
+import { clamp } from '@/utils/clamp';
+
 import { getHeight, getWidth } from '../bounds';
 import type { GrayImage } from '../../grayImage';
+import type { PageTraits } from '../ink/flattenPage';
 import { getHistogramQuantile } from '../statistics';
 import { type Component, findComponents } from './findComponents';
 
@@ -11,8 +14,12 @@ const MIN_THRESHOLD = 34;
 // Darkness as fractions of the ink level.
 const DIGITAL_THRESHOLD = 0.2;
 const PHOTO_THRESHOLD = 0.3;
-const MIN_STROKE_PEAK = 0.42;
-const MIN_DOT_PEAK = 0.65;
+const MIN_DIGITAL_PEAK = 0.3;
+const MAX_SHOW_THROUGH_PEAK = 0.5;
+/** Three pixels from a sharp mark, as a fraction of its peak. */
+const MAX_SURROUNDING_DARKNESS = 0.15;
+/** In standard deviations of the noise. */
+const MAX_NOISE_PEAK = 3;
 
 export interface InkMeasurement {
   /** The darkness of a stroke's core. */
@@ -42,21 +49,35 @@ function measureGlyphHeight(components: Component[], imageHeight: number): numbe
   return Math.max(MIN_GLYPH_HEIGHT, getHistogramQuantile(histogram, 0.7));
 }
 
-export function measureInk(ink: GrayImage, isDigital: boolean): InkMeasurement {
+/** Pencil and fine print are faint but sharp, whereas paper diffuses the print on its other side. */
+function isDiffuse({ runs, peakDarkness }: Component, { width, pixels }: GrayImage): boolean {
+  let surroundingDarkness = 0;
+  for (let index = 0; index < runs.length; index += 3) {
+    const rowOffset = runs[index] * width;
+    surroundingDarkness += pixels[rowOffset + Math.max(0, runs[index + 1] - 3)];
+    surroundingDarkness += pixels[rowOffset + Math.min(width - 1, runs[index + 2] + 2)];
+  }
+  return surroundingDarkness / ((2 * runs.length) / 3) > MAX_SURROUNDING_DARKNESS * peakDarkness;
+}
+
+export function measureInk(ink: GrayImage, { isDigital, noiseRatio }: PageTraits): InkMeasurement {
   const inkLevel = measureInkLevel(ink);
   const threshold = Math.max(
     MIN_THRESHOLD,
     (isDigital ? DIGITAL_THRESHOLD : PHOTO_THRESHOLD) * inkLevel,
   );
-  const minPeakDarkness = isDigital ? threshold : MIN_STROKE_PEAK * inkLevel;
-  const candidates = findComponents(ink, threshold).filter(
-    (component) => component.peakDarkness >= minPeakDarkness,
+  const candidates = findComponents(ink, threshold).filter((component) =>
+    isDigital
+      ? component.peakDarkness > MIN_DIGITAL_PEAK * inkLevel
+      : component.peakDarkness > MAX_SHOW_THROUGH_PEAK * inkLevel || !isDiffuse(component, ink),
   );
-  const glyphHeight = measureGlyphHeight(candidates, ink.height);
+  const isAboveNoise = (component: Component) =>
+    component.peakDarkness > MAX_NOISE_PEAK * 255 * noiseRatio;
+  const glyphHeight = measureGlyphHeight(candidates.filter(isAboveNoise), ink.height);
   const isNoise = (component: Component) =>
-    component.pixelCount < Math.min(12, (glyphHeight / 12) ** 2) ||
-    (component.peakDarkness < MIN_DOT_PEAK * inkLevel &&
-      Math.max(getWidth(component), getHeight(component)) < 0.35 * glyphHeight);
+    component.pixelCount < clamp((glyphHeight / 12) ** 2, 3, 12) ||
+    (!isAboveNoise(component) &&
+      Math.max(getWidth(component), getHeight(component)) < Math.max(12, 0.4 * glyphHeight));
   const components = candidates.filter((component) => isDigital || !isNoise(component));
   return { inkLevel, threshold, glyphHeight, components };
 }

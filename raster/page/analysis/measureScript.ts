@@ -32,7 +32,7 @@ function measureGlyphs(glyphs: Segment[], minDenseFraction: number): ScriptMetri
   const isMostlySquare = sumBy(squares, getWidth) > 0.65 * sumBy(glyphs, getWidth);
   const isIdeographic = getDenseFraction(glyphs) > minDenseFraction / (isMostlySquare ? 4 : 1);
   const characterSize = isIdeographic
-    ? getQuantile(glyphs.filter((glyph) => glyph.denseColumnCount > 0).map(getHeight), 0.7)
+    ? getQuantile(glyphs.filter((glyph) => glyph.denseColumnCount > 0).map(getHeight), 0.55)
     : tallHeight * CHARACTER_SIZE_PER_CAP_HEIGHT;
   return { isIdeographic, characterSize };
 }
@@ -54,6 +54,7 @@ export function measureLineScript(
   const line = measureGlyphs(glyphs, page.isIdeographic ? 0.03 : 0.12);
   const sizeRatio = line.characterSize / page.characterSize;
   const hasOwnSize =
-    sizeRatio > 1.15 || (line.isIdeographic && (sizeRatio > 1 || glyphs.length > 12));
+    sizeRatio > (glyphs.length > 8 ? 1.15 : 1.6) ||
+    (line.isIdeographic && (sizeRatio > 1 || glyphs.length > 12));
   return hasOwnSize ? line : { ...line, characterSize: page.characterSize };
 }

@@ -1,8 +1,12 @@
 import type { BlendMode, SkImage, SkSurface } from '@shopify/react-native-skia';
 
+import type { GrayImage } from '../../grayImage';
 import type { RenderScope } from '../../renderScope';
+import type { Component } from '../analysis/findComponents';
+import { type Bounds, padBounds, toRect } from '../bounds';
 import { createImagePaint, createRgbaImage } from '../imagePaint';
-import { findFilledAreas, replaceWithPaper } from './filledAreas';
+import { findFilledAreas, findPanels, isTextBackdrop, replaceWithPaper } from './filledAreas';
+import type { Exposure } from './measureExposure';
 
 /** Their partial sums cover -5 to 5. Dark areas under 11 pixels wide are therefore ink. */
 const WINDOW_SHIFTS = [1, -2, 4, -3];
@@ -24,8 +28,32 @@ function blendWindow(scope: RenderScope, surface: SkSurface, blendMode: BlendMod
   }
 }
 
+function readLuma(scope: RenderScope, surface: SkSurface): GrayImage {
+  return {
+    width: surface.width(),
+    height: surface.height(),
+    pixels: scope.readGrayPixels(surface),
+  };
+}
+
+function paintPaper(
+  scope: RenderScope,
+  surface: SkSurface,
+  areas: Bounds[],
+  paperLevel: number,
+): void {
+  const paint = scope.trackObject(scope.skia.Paint());
+  paint.setColor(scope.skia.Color(`rgb(${paperLevel}, ${paperLevel}, ${paperLevel})`));
+  for (const area of areas) surface.getCanvas().drawRect(toRect(padBounds(area, 1)), paint);
+}
+
 /** Estimates the paper by a morphological closing, which unlike a blur follows a hard shadow's edge. */
-export function estimateBackground(scope: RenderScope, page: SkImage, scale: number): Background {
+export function estimateBackground(
+  scope: RenderScope,
+  page: SkImage,
+  scale: number,
+  { isDigital, paperLevel }: Exposure,
+): Background {
   const width = Math.ceil(page.width() * scale);
   const height = Math.ceil(page.height() * scale);
   const surface = scope.trackObject(scope.createSurface(width, height));
@@ -34,12 +62,21 @@ export function estimateBackground(scope: RenderScope, page: SkImage, scale: num
   canvas.scale(scale, scale);
   canvas.drawPaint(createImagePaint(scope, page, scale));
   canvas.restore();
+  const thumbnail = readLuma(scope, surface);
   blendWindow(scope, surface, scope.enums.BlendMode.Lighten);
   blendWindow(scope, surface, scope.enums.BlendMode.Darken);
 
-  const luma = { width, height, pixels: scope.readGrayPixels(surface) };
+  const closedLuma = readLuma(scope, surface);
+  const isContent = (area: Component) => !isTextBackdrop(area, closedLuma, thumbnail);
+  const panels = isDigital ? findPanels(closedLuma, paperLevel).filter(isContent) : [];
+  paintPaper(scope, surface, panels, paperLevel);
+
+  const luma = readLuma(scope, surface);
   const rgba = scope.readRgbaPixels(surface);
-  const filledAreas = findFilledAreas(luma);
+  const filledAreas = findFilledAreas(luma).filter(isContent);
   replaceWithPaper(rgba, luma, filledAreas);
-  return { image: createRgbaImage(scope, rgba, width), hasFilledAreas: filledAreas.length > 0 };
+  return {
+    image: createRgbaImage(scope, rgba, width),
+    hasFilledAreas: panels.length + filledAreas.length > 0,
+  };
 }

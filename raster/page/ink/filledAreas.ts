@@ -1,8 +1,12 @@
 import type { GrayImage } from '../../grayImage';
 import { type Component, findComponents } from '../analysis/findComponents';
+import { getCenterX, getCenterY, getHeight, getWidth, padBounds } from '../bounds';
+import { getQuantile } from '../statistics';
 
 /** How much darker than its surroundings a filled area is, from 0 to 255. */
 const MIN_DEPTH = 30;
+const MIN_PANEL_DEPTH = 140;
+const MIN_BACKDROP_LEVEL = 80;
 /** The distance in pixels over which the edge of a filled area reaches its full depth. */
 const EDGE_WIDTH = 2;
 /** Each pair of scans follows a shadow around two more corners. */
@@ -60,6 +64,64 @@ export function findFilledAreas(luma: GrayImage): Component[] {
   }
   const depthImage = { ...luma, pixels: depths };
   return findComponents(depthImage, MIN_DEPTH).filter((area) => hasSharpEdge(area, depthImage));
+}
+
+/**
+ * Finds the banners and pictures that reach the border of a digital page. A scan with pure white
+ * paper can still have a shadow there, which is paler or is not a sharp rectangle.
+ */
+export function findPanels(luma: GrayImage, paperLevel: number): Component[] {
+  const { width, height, pixels } = luma;
+  const depths = new Uint8Array(pixels.length);
+  for (let index = 0; index < depths.length; index++) {
+    if (pixels[index] < paperLevel) depths[index] = paperLevel - pixels[index];
+  }
+  return findComponents({ width, height, pixels: depths }, MIN_DEPTH).filter((area) => {
+    const x = Math.floor(getCenterX(area));
+    const y = Math.floor(getCenterY(area));
+    const { left, top, right, bottom } = padBounds(area, EDGE_WIDTH);
+    const outsideDepths = [
+      left >= 0 ? depths[y * width + left] : 0,
+      right < width ? depths[y * width + right] : 0,
+      top >= 0 ? depths[top * width + x] : 0,
+      bottom < height ? depths[bottom * width + x] : 0,
+    ];
+    return (
+      area.peakDarkness > MIN_PANEL_DEPTH &&
+      area.pixelCount > 0.85 * getWidth(area) * getHeight(area) &&
+      Math.max(...outsideDepths) < MIN_DEPTH / 2
+    );
+  });
+}
+
+/**
+ * Tests for an even fill under dark text, such as a chat bubble, which reads best as paper. The
+ * shading of a diagram differs by its outline. `thumbnail` is the page at the size of `luma`.
+ */
+export function isTextBackdrop(
+  { runs }: Component,
+  luma: GrayImage,
+  thumbnail: GrayImage,
+): boolean {
+  const levels: number[] = [];
+  let inkCount = 0;
+  let outlinedRunCount = 0;
+  for (let index = 0; index < runs.length; index += 3) {
+    const start = runs[index] * luma.width + runs[index + 1];
+    const end = runs[index] * luma.width + runs[index + 2];
+    const edgeLevel = Math.min(thumbnail.pixels[start], thumbnail.pixels[start + 1]);
+    if (edgeLevel < 0.9 * luma.pixels[start + EDGE_WIDTH]) outlinedRunCount++;
+    for (let offset = start + EDGE_WIDTH; offset < end - EDGE_WIDTH; offset += 3) {
+      levels.push(luma.pixels[offset]);
+      if (thumbnail.pixels[offset] < 0.75 * luma.pixels[offset]) inkCount++;
+    }
+  }
+  return (
+    outlinedRunCount < (0.3 * runs.length) / 3 &&
+    inkCount > 0.03 * levels.length &&
+    getQuantile(levels, 0.5) > MIN_BACKDROP_LEVEL &&
+    getQuantile(levels, 0.85) - getQuantile(levels, 0.15) < MIN_DEPTH / 3
+  );
 }
 
 /** Overwrites each row of `areas` in `rgba` with the paper colour beside it. */

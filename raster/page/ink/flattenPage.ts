@@ -14,17 +14,20 @@ const MAX_WIDTH = 2400;
 const MAX_HEIGHT = 4096;
 const BACKGROUND_WIDTH = 384;
 /** The paper level is lowered by this many standard deviations, so that its noise turns white. */
-const NOISE_MARGIN = 1.5;
+const NOISE_MARGIN = 1.2;
 const BLUR_SIGMA_PER_NOISE_RATIO = 13;
 const MAX_BLUR_SIGMA = 1.2;
+
+export interface PageTraits extends Pick<Exposure, 'isDigital' | 'noiseRatio'> {
+  hasFilledAreas: boolean;
+}
 
 /** A cropped page divided by its background, so that paper is white under any light. */
 export interface FlatPage {
   width: number;
   height: number;
   rgba: Uint8Array;
-  isDigital: boolean;
-  hasFilledAreas: boolean;
+  traits: PageTraits;
 }
 
 function drawCrop(scope: RenderScope, photo: SkImage, crop: CropRect): SkSurface {
@@ -57,7 +60,7 @@ function divideByBackground(
   page: SkImage,
   background: SkImage,
   backgroundScale: number,
-  { noiseLevel, shadowLevel }: Exposure,
+  { noiseLevel, noiseRatio }: Exposure,
 ): Uint8Array {
   const { skia, enums, trackObject } = scope;
 
@@ -66,10 +69,7 @@ function divideByBackground(
 
   const pagePaint = trackObject(skia.Paint());
   // Division amplifies noise most in the deepest shadow.
-  const sigma = Math.min(
-    MAX_BLUR_SIGMA,
-    (BLUR_SIGMA_PER_NOISE_RATIO * noiseLevel) / (shadowLevel + 1),
-  );
+  const sigma = Math.min(MAX_BLUR_SIGMA, BLUR_SIGMA_PER_NOISE_RATIO * noiseRatio);
   if (sigma >= 0.5) {
     pagePaint.setImageFilter(
       trackObject(skia.ImageFilter.MakeBlur(sigma, sigma, enums.TileMode.Clamp, null)),
@@ -108,9 +108,10 @@ export async function flattenPage(
   // Strokes are thick relative to a tight crop, so the uncropped width also limits the scale.
   const pageSize = Math.max(width, Math.sqrt(width * height), width / crop.width / 2);
   const scale = Math.min(1, BACKGROUND_WIDTH / pageSize);
-  const { image: background, hasFilledAreas } = estimateBackground(scope, page, scale);
+  const { image: background, hasFilledAreas } = estimateBackground(scope, page, scale, exposure);
   await scope.yieldIfDue();
 
   const rgba = divideByBackground(scope, page, background, scale, exposure);
-  return { width, height, rgba, isDigital: exposure.isDigital, hasFilledAreas };
+  const { isDigital, noiseRatio } = exposure;
+  return { width, height, rgba, traits: { isDigital, noiseRatio, hasFilledAreas } };
 }

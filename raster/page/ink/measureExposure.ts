@@ -9,8 +9,10 @@ const MIN_STROKE_CONTRAST = 40;
 export interface Exposure {
   /** The standard deviation of the noise, in gray levels. */
   noiseLevel: number;
-  /** The gray level of the paper in its deepest shadow. */
-  shadowLevel: number;
+  /** The most frequent gray level, after inversion. */
+  paperLevel: number;
+  /** The noise as a fraction of the paper's level in its deepest shadow. */
+  noiseRatio: number;
   /** The background is one exact colour, as in a screenshot or a rendered PDF page. */
   isDigital: boolean;
   /** The text is lighter than its background, as in dark mode or on a blackboard. */
@@ -47,11 +49,23 @@ export function measureExposure({ width, height, pixels }: GrayImage): Exposure 
       sampleCount++;
     }
   }
+  const modeCount = Math.max(...levels);
+  const mode = levels.indexOf(modeCount);
+  const isDigital = modeCount > 0.4 * sampleCount;
+  const hasLightStrokes =
+    lightStrokeCount > 2 * darkStrokeCount && getHistogramQuantile(levels, 0.5) < 160;
+  const isInverted =
+    hasLightStrokes || (isDigital && mode < 80 && lightStrokeCount > darkStrokeCount);
+  // The median absolute difference of two Gaussian samples is 0.95 standard deviations.
+  const noiseLevel = getHistogramQuantile(differences, 0.5);
+  const shadowLevel = isInverted
+    ? 255 - getHistogramQuantile(levels, 0.9)
+    : getHistogramQuantile(levels, 0.1);
   return {
-    // The median absolute difference of two Gaussian samples is 0.95 standard deviations.
-    noiseLevel: getHistogramQuantile(differences, 0.5),
-    shadowLevel: getHistogramQuantile(levels, 0.1),
-    isDigital: Math.max(...levels) > 0.4 * sampleCount,
-    isInverted: lightStrokeCount > 2 * darkStrokeCount && getHistogramQuantile(levels, 0.5) < 160,
+    noiseLevel,
+    paperLevel: isInverted ? 255 - mode : mode,
+    noiseRatio: noiseLevel / (shadowLevel + 1),
+    isDigital,
+    isInverted,
   };
 }

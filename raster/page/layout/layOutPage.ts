@@ -1,5 +1,5 @@
 import type { PageAnalysis } from '../analysis/analyzePage';
-import { getHeight, getWidth } from '../bounds';
+import { type Bounds, getHeight, getWidth } from '../bounds';
 import { getMedian, sumBy } from '../statistics';
 import { layOutReflow } from './layOutReflow';
 import {
@@ -19,6 +19,9 @@ const MAX_CROP_ZOOM = 4;
 /** Print deviates from its baseline by about 0.02 of the character size. */
 const MAX_PRINT_BASELINE_DEVIATION = 0.05;
 
+/** Below this character size, even an uneven reflow reads better than the intact page. */
+const MIN_DECIPHERABLE_DOTS = 10;
+
 function getFitScale({ contentBounds, ink }: PageAnalysis): number {
   return CONTENT_WIDTH_DOTS / Math.max(getWidth(contentBounds), ink.width / MAX_CROP_ZOOM);
 }
@@ -31,32 +34,29 @@ function getSidewaysScale(page: PageAnalysis): number {
 /** Handwriting has no reliable word gaps, and rules or pen marks fuse lines into a figure. */
 function isReflowSafe({ elements, characterSize }: PageAnalysis): boolean {
   const lines = elements.flatMap((element) => (element.type === 'paragraph' ? element.lines : []));
-  if (getMedian(lines.map((line) => line.baselineDeviation)) > MAX_PRINT_BASELINE_DEVIATION)
-    return false;
-  const maxLegibleWidth = (CONTENT_WIDTH_DOTS / MIN_CHARACTER_DOTS) * characterSize;
-  const words = lines
-    .flatMap((line) => line.words)
-    .filter((word) => getHeight(word) > 0.3 * characterSize);
-  const fusedWords = words.filter((word) => getWidth(word) > maxLegibleWidth);
-  const wrappableWidth = sumBy(words, getWidth) - sumBy(fusedWords, getWidth);
-  const hasWideFigure = elements.some(
-    (element) => element.type === 'figure' && getWidth(element) > maxLegibleWidth,
+  const baselineDeviation = getMedian(lines.map((line) => line.baselineDeviation));
+  const isGlyph = (bounds: Bounds) => getHeight(bounds) > 0.3 * characterSize;
+  const isTooWide = (bounds: Bounds) =>
+    (CONTENT_WIDTH_DOTS / getWidth(bounds)) * characterSize < MIN_CHARACTER_DOTS;
+  const words = lines.flatMap((line) => line.words).filter(isGlyph);
+  const fusedParts = elements.flatMap((element) =>
+    element.type === 'figure' && isTooWide(element) ? element.parts.filter(isGlyph) : [],
   );
-  return wrappableWidth > 3 * sumBy(fusedWords, getWidth) + (hasWideFigure ? maxLegibleWidth : 0);
+  const fusedWidth = sumBy([...words.filter(isTooWide), ...fusedParts], getWidth);
+  return (
+    baselineDeviation <= MAX_PRINT_BASELINE_DEVIATION && fusedWidth < 0.25 * sumBy(words, getWidth)
+  );
 }
 
 /** Selects the most legible layout that keeps the page intact. */
 export function selectLayout(page: PageAnalysis): PageLayout {
-  const fitScale = getFitScale(page);
-  if (fitScale * page.characterSize >= MIN_CHARACTER_DOTS) return 'fit';
+  const fitDots = getFitScale(page) * page.characterSize;
+  if (fitDots >= MIN_CHARACTER_DOTS) return 'fit';
   if (isReflowSafe(page)) return 'reflow';
-  const sidewaysScale = getSidewaysScale(page);
-  // An uneven reflow still reads better than characters of half the legible size.
+  const sidewaysDots = getSidewaysScale(page) * page.characterSize;
   const hasText = page.elements.some((element) => element.type === 'paragraph');
-  if (hasText && Math.max(fitScale, sidewaysScale) * page.characterSize < MIN_CHARACTER_DOTS / 2) {
-    return 'reflow';
-  }
-  return sidewaysScale > 1.1 * fitScale ? 'sideways' : 'fit';
+  if (hasText && Math.max(fitDots, sidewaysDots) < MIN_DECIPHERABLE_DOTS) return 'reflow';
+  return sidewaysDots > 1.1 * fitDots ? 'sideways' : 'fit';
 }
 
 function createLayout(placement: Placement): StripLayout {

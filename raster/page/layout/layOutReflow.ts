@@ -88,7 +88,10 @@ export function layOutReflow({ elements, characterSize }: PageAnalysis): StripLa
       baseline = Math.max(baseline + linePitch, Math.ceil(rowCount + MIN_ROW_GAP + ascent));
       if (rowIndex === 0) baseline += elementGap;
       const { x, width } = row[row.length - 1];
-      const rowX = element.isCentered ? (STRIP_WIDTH_DOTS - x - width) / 2 : STRIP_MARGIN_DOTS;
+      const freeWidth = CONTENT_WIDTH_DOTS - x - width;
+      const rowX =
+        STRIP_MARGIN_DOTS +
+        (element.isCentered ? freeWidth / 2 : Math.min(freeWidth, element.indent * row[0].scale));
       appendRow(row.map((word) => placeWord(word, rowX, baseline)));
     });
   }
