@@ -151,5 +151,5 @@ it('reports progress that rises to 1', async () => {
   const job = { bitmap: SHORT_BITMAP, density: 2, feedLengthMm: 0 } as const;
   await clock.runUntilSettled(link.sendJob(job, (fraction) => fractions.push(fraction)));
   expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
-  expect(fractions.at(-1)).toBeCloseTo(1);
+  expect(fractions.at(-1)).toBe(1);
 });

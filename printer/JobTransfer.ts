@@ -137,7 +137,7 @@ export class JobTransfer {
     if (!session.protocol.abortJob) this.throwIfInterrupted();
     await session.writeChunk(chunk.bytes, 'raster');
     this.sentRowCount += chunk.rowCount;
-    this.onProgress?.(Math.min(1, this.sentRowCount / this.job.bitmap.rowCount));
+    this.onProgress?.(Math.min(1, Math.round(this.sentRowCount) / this.job.bitmap.rowCount));
   }
 
   private readonly isInterrupted = () => this.interruption !== null;

@@ -19,13 +19,25 @@ import { validateBitmap } from '@/printer/rasterRows';
 import { MAX_COPY_COUNT } from '@/types/print';
 import type { PrintJob, PrintJobRequest } from '@/types/printJob';
 
-import { createAppThunk } from './createAppThunk';
+import { type AppDispatch, createAppThunk } from './createAppThunk';
 import type { RootState } from './rootReducer';
 import { selectCurrentPrinter } from './savedPrintersSlice';
+
+const PROGRESS_INTERVAL_MS = 200;
 
 const jobsAdapter = createEntityAdapter<PrintJob>();
 
 const setCopyPercent = createAction<number>('printQueue/setCopyPercent');
+
+/** Throttles progress, because rendering shares the JavaScript thread with the sender. */
+function createProgressReporter(dispatch: AppDispatch) {
+  let nextReportTimeMs = 0;
+  return (fraction: number) => {
+    if (fraction < 1 && performance.now() < nextReportTimeMs) return;
+    nextReportTimeMs = performance.now() + PROGRESS_INTERVAL_MS;
+    dispatch(setCopyPercent(Math.round(fraction * 100)));
+  };
+}
 
 /** Reads the stored jobs. One that was sending when the app ended now waits for Retry. */
 export const loadPrintJobs = createAppThunk('printQueue/load', (_, { extra: { database } }) =>
@@ -70,10 +82,7 @@ export const sendPrintJob = createAppThunk<PrintJob | undefined, PrintJob>(
   async ({ id, density }, { dispatch, getState, extra: { database, printerLink } }) => {
     const recordEvent = (event: JobEvent) =>
       dispatch(recordJobEvent({ jobIds: [id], event })).unwrap();
-    function reportProgress(fraction: number) {
-      const percent = Math.round(fraction * 100);
-      if (percent !== getState().printQueue.copyPercent) dispatch(setCopyPercent(percent));
-    }
+    const reportProgress = createProgressReporter(dispatch);
 
     const bitmap = await database.runTransaction((transaction) => readJobBitmap(transaction, id));
     await recordEvent({ type: 'start' });
