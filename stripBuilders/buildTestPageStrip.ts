@@ -9,6 +9,7 @@ const TICK_WIDTH = 2;
 
 interface TestPageContent {
   title: string;
+  printerName: string;
   fields: [label: string, value: string][];
   footer: string;
 }
@@ -31,11 +32,17 @@ function buildRuler(): DrawingBlock {
   return { type: 'drawing', height: RULER_HEIGHT, shapes };
 }
 
-export function buildTestPageStrip({ title, fields, footer }: TestPageContent): StripDocument {
+export function buildTestPageStrip({
+  title,
+  printerName,
+  fields,
+  footer,
+}: TestPageContent): StripDocument {
   const spacer = { type: 'spacer', height: 10 } as const;
   return {
     blocks: [
       { type: 'text', text: title, size: 32, isBold: true, align: 'center' },
+      { type: 'text', text: printerName, align: 'center' },
       spacer,
       {
         type: 'table',

@@ -40,8 +40,8 @@ export default function PrinterSettingsSheet({
     const title = t('printer.testPage.title');
     const document = buildTestPageStrip({
       title,
+      printerName: name,
       fields: [
-        [t('printer.title'), name],
         [t('printer.density'), t(`printer.densities.level${printer.density}`)],
         [t('printer.settings.feed'), feedText],
       ],

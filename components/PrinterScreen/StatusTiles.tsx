@@ -22,7 +22,7 @@ const BATTERY_ICONS: IconName[] = [
 interface TileProps {
   label: string;
   value: string;
-  icon: IconName;
+  icon?: IconName;
   tone: Tone;
 }
 
@@ -32,7 +32,7 @@ function Tile({ label, value, icon, tone }: TileProps) {
     <View accessible style={[styles.tile, { backgroundColor: tones[tone].surface }]}>
       <AppText variant="secondary">{label}</AppText>
       <View style={[layout.row, styles.value]}>
-        <Icon name={icon} size={18} color={valueColor} />
+        {icon && <Icon name={icon} size={18} color={valueColor} />}
         <AppText variant="heading" color={valueColor} style={layout.fill}>
           {value}
         </AppText>
@@ -67,7 +67,6 @@ export default function StatusTiles({ status }: { status: PrinterStatus }) {
         <Tile
           label={t('printer.paper')}
           value={isPaperOut === null ? t('printer.unknown') : knownPaperText}
-          icon="paper-roll-outline"
           tone={isPaperOut ? 'coral' : 'gray'}
         />
       </View>

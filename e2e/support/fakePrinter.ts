@@ -98,5 +98,6 @@ export async function printTestPage(app: AppDriver): Promise<void> {
   const printButton = app.getControl(app.t('printer.testPage.print'));
   await printButton.click();
   await printButton.waitFor({ state: 'hidden' });
+  // Scrolls back to the queue.
   await app.page.mouse.wheel(0, -10_000);
 }
