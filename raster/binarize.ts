@@ -130,7 +130,8 @@ function getBayerRank(x: number, y: number): number {
 
 /** Round dots on a 45° screen, as in a newspaper. */
 function getHalftoneRank(x: number, y: number): number {
-  return Math.round(100 * (Math.cos((x * Math.PI) / 4) * Math.cos((y * Math.PI) / 4)));
+  const getWave = (position: number) => Math.cos(((position + 0.5) * Math.PI) / 4);
+  return Math.round(100 * getWave(x) * getWave(y));
 }
 
 function createOrderedDither(thresholds: number[]): Binarizer {

@@ -1,9 +1,9 @@
+import type { MonoBitmap } from '@/types/bitmap';
+import { STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
+
 import { unpackBitmap } from './bitmap';
 import { createSkiaImage } from './grayImage';
 import type { RasterContext } from './rasterContext';
-
-import type { MonoBitmap } from '@/types/bitmap';
-import { STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
 
 /** Encodes a bitmap as a PNG with one pixel per dot. */
 export function encodeBitmapPng(context: RasterContext, bitmap: MonoBitmap): Uint8Array {

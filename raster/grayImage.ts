@@ -1,8 +1,8 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import type { RasterContext } from './rasterContext';
-
 import { memoize } from '@/utils/memoize';
+
+import type { RasterContext } from './rasterContext';
 
 /** An opaque image with one luma byte per pixel. */
 export interface GrayImage {

@@ -1,9 +1,9 @@
 import type { SkImage, SkPaint, SkPath } from '@shopify/react-native-skia';
 
+import type { Ink } from '@/types/shape';
+
 import { createSkiaImage } from './grayImage';
 import type { RenderScope } from './renderScope';
-
-import type { Ink } from '@/types/shape';
 
 /** The black dots of each 4 × 4 tile, as row-major indexes. */
 const HALFTONE_DOTS = { halftone: [0, 2, 8, 10], lightHalftone: [0, 10] };

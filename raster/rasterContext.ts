@@ -1,15 +1,16 @@
-import type * as SkiaModule from '@shopify/react-native-skia';
 import type { AlphaType, ColorType, SkImage, SkSurface } from '@shopify/react-native-skia';
 
 import { AppError } from '@/utils/errors';
 
 import { createFontLibrary, type FontFamily, type FontLibrary } from './text/fontLibrary';
 
-export type SkiaApi = typeof SkiaModule.Skia;
+type SkiaModule = typeof import('@shopify/react-native-skia');
+
+export type SkiaApi = SkiaModule['Skia'];
 
 /** Injected with the API, because Node scripts cannot import the React Native package. */
 export type SkiaEnums = Pick<
-  typeof SkiaModule,
+  SkiaModule,
   | 'AlphaType'
   | 'BlendMode'
   | 'ClipOp'

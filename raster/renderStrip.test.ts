@@ -135,6 +135,10 @@ describe('text', () => {
     );
   });
 
+  test('curly quotes in English leave no gaps', async () => {
+    expect(await renderText('“It’s fine”')).toEqual(await renderText(`"It's fine"`));
+  });
+
   test('concurrent renders do not mix their text', async () => {
     const expected = [await renderText('first 😀'), await renderText('第二')];
     expect(await Promise.all([renderText('first 😀'), renderText('第二')])).toEqual(expected);

@@ -1,10 +1,3 @@
-import { createBinarizer } from './binarize';
-import { createBitmap, sliceBitmap } from './bitmap';
-import { splitLayout, type Section } from './layout/layout';
-import { layOutBlocks } from './layout/layOutBlocks';
-import type { RasterContext } from './rasterContext';
-import { runInRenderScope, type RenderScope } from './renderScope';
-
 import type { MonoBitmap } from '@/types/bitmap';
 import type { StripDocument } from '@/types/strip';
 import {
@@ -13,6 +6,13 @@ import {
   STRIP_MARGIN_DOTS,
   STRIP_WIDTH_DOTS,
 } from '@/utils/stripGeometry';
+
+import { createBinarizer } from './binarize';
+import { createBitmap, sliceBitmap } from './bitmap';
+import { splitLayout, type Section } from './layout/layout';
+import { layOutBlocks } from './layout/layOutBlocks';
+import type { RasterContext } from './rasterContext';
+import { runInRenderScope, type RenderScope } from './renderScope';
 
 /** Bounds the pixel buffers of a render, whatever the strip's length. */
 const BAND_ROW_COUNT = 512;

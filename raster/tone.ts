@@ -1,5 +1,6 @@
 import type { CropRect } from '@/types/photo';
-import type { Picture } from '@/types/picture';
+import type { AutoTone, Picture } from '@/types/picture';
+import { clamp } from '@/utils/clamp';
 
 import type { GrayImage } from './grayImage';
 
@@ -14,6 +15,9 @@ const MAX_CONTRAST_GAIN = 3;
 const MAX_AUTO_GAIN = 2.5;
 /** Thermal dots spread, so a picture prints best when it is lighter than mid-gray. */
 const MIN_MEAN_LUMA = 0.56;
+/** The luma under which an undithered pixel prints black. */
+const THRESHOLD_LUMA = 160 / 255;
+const MAX_THRESHOLD_LIFT = 0.4;
 const SAMPLES_PER_SIDE = 40;
 
 function sampleLuma({ width, height, pixels }: GrayImage, region: CropRect): number[] {
@@ -27,7 +31,7 @@ function sampleLuma({ width, height, pixels }: GrayImage, region: CropRect): num
 }
 
 /** Stretches a region over the full range, and further if it would still be dark. */
-function computeAutoCurve(image: GrayImage, region: CropRect): ToneCurve {
+function computeAutoCurve(image: GrayImage, { region, ditherStyle }: AutoTone): ToneCurve {
   const samples = sampleLuma(image, region).sort((a, b) => a - b);
   const mean = samples.reduce((sum, luma) => sum + luma, 0) / samples.length;
   const whitePoint = samples[Math.floor(samples.length * 0.99)];
@@ -38,12 +42,14 @@ function computeAutoCurve(image: GrayImage, region: CropRect): ToneCurve {
   // Half-way to the target mean, because the extra gain clips highlights.
   const lighteningGain = (stretchGain + MIN_MEAN_LUMA / (mean - blackPoint)) / 2;
   const gain = Math.min(MAX_AUTO_GAIN, Math.max(stretchGain, lighteningGain));
-  return { gain, offset: -gain * blackPoint };
+  // Without dithering, a dark picture is lifted until its mean lies at the threshold.
+  const lift = clamp(THRESHOLD_LUMA - gain * (mean - blackPoint), 0, MAX_THRESHOLD_LIFT);
+  return { gain, offset: (ditherStyle === 'none' ? lift : 0) - gain * blackPoint };
 }
 
 /** Combines a picture's automatic levels with the user's brightness and contrast. */
-export function computeToneCurve(image: GrayImage, { tone, autoToneRegion }: Picture): ToneCurve {
-  const auto = autoToneRegion ? computeAutoCurve(image, autoToneRegion) : { gain: 1, offset: 0 };
+export function computeToneCurve(image: GrayImage, { tone, autoTone }: Picture): ToneCurve {
+  const auto = autoTone ? computeAutoCurve(image, autoTone) : { gain: 1, offset: 0 };
   const { brightness = 0, contrast = 0 } = tone ?? {};
   const gain = MAX_CONTRAST_GAIN ** contrast;
   return { gain: gain * auto.gain, offset: 0.5 + gain * (auto.offset + brightness / 2 - 0.5) };

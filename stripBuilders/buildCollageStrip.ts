@@ -17,7 +17,14 @@ export function buildCollageStrip(
 ): StripDocument {
   const shapes = photos.map((photo, index): PictureShape => {
     const crop = getFramedCrop(photo, cells[index], photo.framing);
-    return { type: 'picture', uri: photo.uri, crop, autoToneRegion: crop, tone, ...cells[index] };
+    return {
+      type: 'picture',
+      uri: photo.uri,
+      crop,
+      autoTone: { region: crop, ditherStyle },
+      tone,
+      ...cells[index],
+    };
   });
   return { margin: 0, blocks: [{ type: 'drawing', height, shapes, ditherStyle }] };
 }

@@ -5,13 +5,13 @@ import { countBlackDots } from '@/test/bitmapInspection';
 import { createPngUri } from '@/test/createPngUri';
 import { renderDocument } from '@/test/renderBlocks';
 import { FULL_CROP } from '@/types/photo';
-import { DEFAULT_PICTURE_STYLE } from '@/types/picture';
+import { DEFAULT_PICTURE_STYLE, DITHER_STYLES, type PictureStyle } from '@/types/picture';
 import { STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
 
 import { buildImageStrips, SPLIT_STRIP_COUNTS } from './buildImageStrips';
 
-async function measureBlackShare(uri: string, tone = DEFAULT_PICTURE_STYLE.tone, crop = FULL_CROP) {
-  const [document] = buildImageStrips(uri, crop, { ...DEFAULT_PICTURE_STYLE, tone }, 1);
+async function measureBlackShare(uri: string, style: Partial<PictureStyle> = {}, crop = FULL_CROP) {
+  const [document] = buildImageStrips(uri, crop, { ...DEFAULT_PICTURE_STYLE, ...style }, 1);
   const [bitmap] = await renderDocument(document);
   return countBlackDots(bitmap) / (bitmap.rowCount * STRIP_WIDTH_DOTS);
 }
@@ -36,9 +36,13 @@ test.each(SPLIT_STRIP_COUNTS)('%i strips join into the picture dot for dot', asy
   }
 });
 
-test('an underexposed photo starts at about half black', async () => {
-  expect(await measureBlackShare(createPngUri(100, 20, (x) => x))).toBeCloseTo(0.5, 1);
-});
+test.each(DITHER_STYLES)(
+  'an underexposed photo starts at about half black with %s',
+  async (ditherStyle) => {
+    const uri = createPngUri(100, 20, (x) => x);
+    expect(await measureBlackShare(uri, { ditherStyle })).toBeCloseTo(0.5, 1);
+  },
+);
 
 test('a drawing on white keeps its white and its black', async () => {
   expect(await measureBlackShare(createPngUri(384, 20, (x) => (x < 96 ? 0 : 255)))).toBe(0.25);
@@ -46,7 +50,7 @@ test('a drawing on white keeps its white and its black', async () => {
 
 test('brightness lightens the print', async () => {
   const uri = createPngUri(256, 20, (x) => x);
-  expect(await measureBlackShare(uri, { brightness: 0.5, contrast: 0 })).toBeLessThan(
+  expect(await measureBlackShare(uri, { tone: { brightness: 0.5, contrast: 0 } })).toBeLessThan(
     (await measureBlackShare(uri)) - 0.15,
   );
 });
@@ -54,7 +58,7 @@ test('brightness lightens the print', async () => {
 test('only the crop is printed', async () => {
   const uri = createPngUri(768, 40, (x, y) => (x >= 384 && y >= 20 ? 0 : 255));
   const crop = { x: 0.5, y: 0.5, width: 0.5, height: 0.5 };
-  expect(await measureBlackShare(uri, DEFAULT_PICTURE_STYLE.tone, crop)).toBe(1);
+  expect(await measureBlackShare(uri, {}, crop)).toBe(1);
 });
 
 test('transparent pixels print white', async () => {

@@ -32,7 +32,7 @@ export function buildImageStrips(
       binarizationMode: 'dither',
       uri,
       crop: { ...crop, x: crop.x + stripIndex * width, width },
-      autoToneRegion: crop,
+      autoTone: { region: crop, ditherStyle },
       tone,
       ditherStyle,
     };

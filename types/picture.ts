@@ -9,11 +9,16 @@ export interface Tone {
   contrast: number;
 }
 
+export interface AutoTone {
+  region: CropRect;
+  ditherStyle: DitherStyle;
+}
+
 export interface Picture {
   uri: string;
   crop?: CropRect;
-  /** The region whose levels are stretched automatically, before `tone` applies. */
-  autoToneRegion?: CropRect;
+  /** Sets levels from the pixels of `region` to suit `ditherStyle`, before `tone` applies. */
+  autoTone?: AutoTone;
   tone?: Tone;
 }
 

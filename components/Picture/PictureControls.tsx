@@ -54,11 +54,11 @@ function TonePanel({ value: { tone }, onChange }: StyleProps) {
         <View key={field} style={layout.fill}>
           <SliderRow
             label={t(`image.${field}`)}
-            value={Math.round(tone[field] * 100)}
-            min={-100}
+            value={Math.round(50 + 50 * tone[field])}
+            min={0}
             max={100}
-            step={5}
-            onChange={(percent) => onChange({ tone: { ...tone, [field]: percent / 100 } })}
+            step={2}
+            onChange={(percent) => onChange({ tone: { ...tone, [field]: percent / 50 - 1 } })}
           />
         </View>
       ))}

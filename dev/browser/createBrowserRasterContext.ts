@@ -1,9 +1,9 @@
 import * as skiaModule from '@shopify/react-native-skia';
 
-import { createCanvasKitRasterContext } from '../createCanvasKitRasterContext';
-
 import type { RasterContext } from '@/raster/rasterContext';
 import { getFontUri } from '@/services/fontAssets';
+
+import { createCanvasKitRasterContext } from '../createCanvasKitRasterContext';
 
 export function createBrowserRasterContext(
   readBytes: (uri: string) => Promise<Uint8Array>,

@@ -15,7 +15,7 @@ export default {
   length: '长度（毫米）',
   invalidLength: '请输入 {{min}} 到 {{max}} 之间的整数。',
   tooSmall: '按这个长度，字会小得看不清。',
-  useLength: '改为 {{lengthMm}} 毫米',
+  useLength: '用 {{lengthMm}} 毫米',
   neverLegible: '文字太多，任何定长都看不清。请删减文字，或改用小字。',
   font: '字体',
   fonts: { sans: '黑体', song: '宋体', kai: '楷体', handwritten: '手写体' },

@@ -1,6 +1,6 @@
-import { createTranslation, multiplyMatrices } from '../matrix';
-
 import type { AffineMatrix, Box } from '@/types/shape';
+
+import { createTranslation, multiplyMatrices } from '../matrix';
 
 export interface MarkPlacement {
   /** Maps the mark's own units to em, with the origin on the piece's baseline and y downward. */

@@ -1,9 +1,9 @@
 import type { LiteElement } from '@mathjax/src/js/adaptors/lite/Element.js';
 
+import type { AffineMatrix, Box } from '@/types/shape';
+
 import { createTranslation, multiplyMatrices } from '../matrix';
 import type { FormulaMark, FormulaPiece, MarkPlacement } from './formulaPiece';
-
-import type { AffineMatrix, Box } from '@/types/shape';
 
 const UNITS_PER_EM = 1000;
 /** The width that MathJax's style sheet gives to table rules. */

@@ -1,7 +1,7 @@
+import { memoize } from '@/utils/memoize';
+
 import { createPunctuationPiece, joinPieces, shrinkPiece, type FormulaPiece } from './formulaPiece';
 import { splitLatex, type LatexFormula } from './splitLatex';
-
-import { memoize } from '@/utils/memoize';
 
 /** A formula up to this wide moves to the next line whole, so that "x" stays with "= 3". */
 const MAX_UNBROKEN_WIDTH_EM = 7;

@@ -1,8 +1,8 @@
+import type { BannerBlock } from '@/types/strip';
+
 import type { RenderScope } from '../renderScope';
 import { typesetText, UNBOUNDED_WIDTH, type TypesetText } from '../text/typesetText';
 import { createLayout, paintAt, type Layout } from './layout';
-
-import type { BannerBlock } from '@/types/strip';
 
 const SAMPLE_SIZE = 96;
 const SAMPLE_SURFACE_WIDTH = 1024;

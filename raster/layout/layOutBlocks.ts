@@ -1,3 +1,6 @@
+import type { DrawingBlock, RuleBlock, StripBlock } from '@/types/strip';
+import { MAX_JOB_ROW_COUNT, STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
+
 import { buildBarcodeDrawing } from '../barcode';
 import { layOutPageBlock } from '../page/layOutPageBlock';
 import type { RenderScope } from '../renderScope';
@@ -7,9 +10,6 @@ import { layOutImage } from './layOutImage';
 import { layOutTable } from './layOutTable';
 import { layOutText } from './layOutText';
 import { stackLayouts, type Layout } from './layout';
-
-import type { DrawingBlock, RuleBlock, StripBlock } from '@/types/strip';
-import { MAX_JOB_ROW_COUNT, STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
 
 function buildRuleDrawing({ style }: RuleBlock, width: number): DrawingBlock {
   if (style === 'tear') {

@@ -1,12 +1,5 @@
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
-import { toSkiaMatrix } from '../matrix';
-import { createFillPaint, createStrokePaint, parsePath } from '../paint';
-import type { RenderScope } from '../renderScope';
-import { createTextShapePainter } from '../text/fitText';
-import { createPicturePainter } from './layOutImage';
-import { createLayout, type Layout, type Painter } from './layout';
-
 import type {
   CircleShape,
   LineShape,
@@ -16,6 +9,13 @@ import type {
   ShapeStyle,
 } from '@/types/shape';
 import type { DrawingBlock } from '@/types/strip';
+
+import { toSkiaMatrix } from '../matrix';
+import { createFillPaint, createStrokePaint, parsePath } from '../paint';
+import type { RenderScope } from '../renderScope';
+import { createTextShapePainter } from '../text/fitText';
+import { createPicturePainter } from './layOutImage';
+import { createLayout, type Layout, type Painter } from './layout';
 
 const DEFAULT_STROKE_WIDTH = 2;
 

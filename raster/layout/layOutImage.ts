@@ -1,12 +1,12 @@
-import { createSkiaImage, loadGrayImage } from '../grayImage';
-import type { RenderScope } from '../renderScope';
-import { computeToneCurve } from '../tone';
-import { createLayout, getAlignmentOffset, type Layout, type Painter } from './layout';
-
 import { FULL_CROP } from '@/types/photo';
 import type { Picture } from '@/types/picture';
 import type { Box } from '@/types/shape';
 import type { PictureBlock } from '@/types/strip';
+
+import { createSkiaImage, loadGrayImage } from '../grayImage';
+import type { RenderScope } from '../renderScope';
+import { computeToneCurve } from '../tone';
+import { createLayout, getAlignmentOffset, type Layout, type Painter } from './layout';
 
 /** Returns a painter that stretches the picture's crop over `box`. */
 export async function createPicturePainter(
@@ -19,7 +19,7 @@ export async function createPicturePainter(
   const grayImage = await loadGrayImage(scope.parent, uri);
   const image = trackObject(createSkiaImage(scope, grayImage));
   const paint = trackObject(skia.Paint());
-  if (picture.tone ?? picture.autoToneRegion) {
+  if (picture.tone ?? picture.autoTone) {
     const { gain, offset } = computeToneCurve(grayImage, picture);
     const channel = [gain, 0, 0, 0, offset];
     const matrix = [...channel, ...channel, ...channel, 0, 0, 0, 1, 0];

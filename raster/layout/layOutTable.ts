@@ -1,10 +1,10 @@
+import type { TableBlock } from '@/types/strip';
+import type { StyledText } from '@/types/styledText';
+
 import { createFillPaint, createStrokePaint } from '../paint';
 import type { RenderScope } from '../renderScope';
 import { typesetText } from '../text/typesetText';
 import { createLayout, paintAt, stackLayouts, type Layout } from './layout';
-
-import type { TableBlock } from '@/types/strip';
-import type { StyledText } from '@/types/styledText';
 
 const BORDER_WIDTH = 2;
 const CELL_PADDING = 4;

@@ -1,9 +1,9 @@
+import type { TextBlock } from '@/types/strip';
+
 import { createFillPaint } from '../paint';
 import type { RenderScope } from '../renderScope';
 import { typesetText } from '../text/typesetText';
 import { createLayout, paintAt, type Layout } from './layout';
-
-import type { TextBlock } from '@/types/strip';
 
 const INVERTED_PADDING = { x: 8, y: 4 };
 

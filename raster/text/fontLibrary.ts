@@ -1,9 +1,9 @@
 import type { SkParagraphBuilder, SkTypeface } from '@shopify/react-native-skia';
 
-import type { SkiaApi, SkiaEnums } from '../rasterContext';
-
 import type { Alignment, PrintFont } from '@/types/styledText';
 import { memoize } from '@/utils/memoize';
+
+import type { SkiaApi, SkiaEnums } from '../rasterContext';
 
 export type FontFamily = PrintFont | 'latin' | 'symbols' | 'math' | 'emoji';
 

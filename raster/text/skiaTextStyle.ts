@@ -1,9 +1,9 @@
 import type { SkTextStyle } from '@shopify/react-native-skia';
 
+import type { PrintFont } from '@/types/styledText';
+
 import type { RasterContext } from '../rasterContext';
 import type { SpanStyle } from './textSpans';
-
-import type { PrintFont } from '@/types/styledText';
 
 /** Skia emboldens only typefaces lighter than semibold, so these are overprinted instead. */
 const SEMIBOLD_FONTS: PrintFont[] = ['song', 'kai'];

@@ -1,8 +1,8 @@
+import type { StyledText, TextRun, TextRunStyle } from '@/types/styledText';
+
 import type { FormulaPiece } from '../formula/formulaPiece';
 import { typesetLatex } from '../formula/typesetLatex';
 import type { FontFamily, FontLibrary } from './fontLibrary';
-
-import type { StyledText, TextRun, TextRunStyle } from '@/types/styledText';
 
 export const DEFAULT_TEXT_SIZE = 24;
 
@@ -25,6 +25,15 @@ function normalizeText(text: string): string {
     .replace(/[^\n -~\u00a0-\ufffb]/g, '');
 }
 
+/** The print fonts give curly quotes a full em, which leaves a gap in "it’s". */
+function straightenLatinQuotes(text: string): string {
+  return text.replace(/.+/g, (line) =>
+    /[\u3040-\u9fff]/.test(line)
+      ? line.replace(/\b’\b/g, "'")
+      : line.replace(/[‘’]/g, "'").replace(/[“”]/g, '"'),
+  );
+}
+
 function getLiteralText(content: TextSpan['content']): string {
   if (typeof content === 'string') return content;
   return content.marks.map((mark) => (mark.type === 'text' ? mark.text : '')).join('');
@@ -44,7 +53,7 @@ async function resolveRun(
     isInverted = parent.isInverted ?? false,
     isLatex = parent.isLatex ?? false,
   } = run;
-  const text = normalizeText(run.text);
+  const text = straightenLatinQuotes(normalizeText(run.text));
   // One dot is spare, because a formula's width is rounded up.
   const contents = isLatex ? typesetLatex(text, (width - 1) / size) : [text];
   const { families } = await fonts.loadFonts(font, contents.map(getLiteralText).join(''));

@@ -1,12 +1,12 @@
 import type { SkPaint, SkParagraph } from '@shopify/react-native-skia';
 
+import type { StyledText } from '@/types/styledText';
+
 import { createFormulaPainter } from '../formula/formulaPainter';
 import { paintAt, type Painter } from '../layout/layout';
 import type { RenderScope } from '../renderScope';
 import { createSkiaTextStyle } from './skiaTextStyle';
 import { resolveTextSpans } from './textSpans';
-
-import type { StyledText } from '@/types/styledText';
 
 /** A line width at which no text wraps. */
 export const UNBOUNDED_WIDTH = 1_000_000;

@@ -1,8 +1,8 @@
 import * as skiaModule from '@shopify/react-native-skia';
 
-import { getFontUri } from '../fontAssets';
-
 import { createRasterContext, type RasterContext } from '@/raster/rasterContext';
+
+import { getFontUri } from '../fontAssets';
 
 export function createDeviceRasterContext(
   readBytes: (uri: string) => Promise<Uint8Array>,
