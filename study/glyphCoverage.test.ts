@@ -1,4 +1,4 @@
-import { createNodeRasterContext } from '@/test/nodeRasterContext';
+import { rasterContextPromise } from '@/test/renderBlocks';
 
 import { OPERATOR_SYMBOLS } from './arithmetic/drillSettings';
 import { loadClassicalTexts, loadEditions, loadIdioms, loadVolumes } from './chinese/content';
@@ -24,7 +24,7 @@ const BUNDLED_TEXT = JSON.stringify([
 it.each(['sans', 'song', 'kai'] as const)(
   'has a glyph for every bundled character in the %s font or its fallbacks',
   async (font) => {
-    const { fonts } = await createNodeRasterContext();
+    const { fonts } = await rasterContextPromise;
 
     // The private-use character shows that a missing glyph is detected.
     const { missingCharacters } = await fonts.loadFonts(font, BUNDLED_TEXT + PRIVATE_USE_CHARACTER);

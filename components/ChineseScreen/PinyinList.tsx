@@ -6,7 +6,7 @@ import type { PinyinEntry } from '@/study/chinese/content';
 
 export default function PinyinList({ entries }: { entries: PinyinEntry[] }) {
   return (
-    <View style={layout.wrappingRow}>
+    <View style={[layout.wrappingRow, styles.list]}>
       {entries.map(([text, pinyin], index) => (
         <View key={index} accessible style={styles.entry}>
           <AppText variant="secondary">{pinyin}</AppText>
@@ -20,13 +20,14 @@ export default function PinyinList({ entries }: { entries: PinyinEntry[] }) {
 }
 
 const styles = StyleSheet.create({
+  list: { gap: 6 },
   entry: {
     alignItems: 'center',
-    minWidth: 48,
-    paddingHorizontal: 6,
+    minWidth: 50,
+    paddingHorizontal: 3,
     paddingVertical: spacing.xs,
     borderRadius: radii.field,
     backgroundColor: colors.mutedSurface,
   },
-  text: { fontSize: 24, lineHeight: 32 },
+  text: { paddingHorizontal: spacing.sm, fontSize: 24, lineHeight: 32 },
 });

@@ -59,5 +59,5 @@ export default function SearchableList<Item>({
 }
 
 const styles = StyleSheet.create({
-  list: { paddingTop: 0, gap: spacing.sm },
+  list: { paddingTop: 1, gap: spacing.sm },
 });

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import QueryStatus from '@/components/QueryStatus';
 import Screen from '@/components/Screen';
 import LiveStrip from '@/components/Strip/LiveStrip';
 import ContentCredit from '@/components/Study/ContentCredit';
 import PreviewFooter from '@/components/Study/PreviewFooter';
 import EmptyState from '@/components/ui/EmptyState';
-import LoadingState from '@/components/ui/LoadingState';
-import Notice from '@/components/ui/Notice';
 import Select from '@/components/ui/Select';
 import { useDraft } from '@/hooks/useDraft';
 import {
@@ -14,7 +13,6 @@ import {
   WORD_LIST_FORMATS,
   type WordListFormat,
 } from '@/stripBuilders/study/buildWordListStrip';
-import { getErrorMessage } from '@/utils/errors';
 
 import BookCard from './BookCard';
 import DailyWordList from './DailyWordList';
@@ -25,7 +23,7 @@ const INITIAL_DRAFT: { format: WordListFormat } = { format: 'list' };
 
 export default function EnglishScreen() {
   const { t } = useTranslation();
-  const { book, date, plan, words, error, reloadPlan } = useWordPlan();
+  const { book, date, plan, words, query } = useWordPlan();
   const { draft, updateDraft } = useDraft('wordList', INITIAL_DRAFT);
   const bookName = useBookName(book);
   const labels = { title: bookName, subtitle: date, answers: t('study.answers') };
@@ -48,14 +46,7 @@ export default function EnglishScreen() {
   return (
     <Screen title={t('english.title')} footer={footer}>
       <BookCard />
-      {error !== undefined && (
-        <Notice
-          tone="coral"
-          message={getErrorMessage(error)}
-          action={{ label: t('common.retry'), onPress: reloadPlan }}
-        />
-      )}
-      {!plan && error === undefined && <LoadingState />}
+      {!plan && <QueryStatus query={query} />}
       {plan && !document && (
         <EmptyState
           icon="trophy-outline"

@@ -12,22 +12,21 @@ export function useWordPlan() {
   const dispatch = useAppDispatch();
   const { bookId, dailyQuota } = useWordBookSettings();
   const date = useToday();
-  const { error, reloadValue: reloadPlan } = useAsyncValue(
+  const query = useAsyncValue(
     useCallback(
       () => dispatch(loadWordPlan({ bookId, dailyQuota, date })).unwrap(),
       [dispatch, bookId, dailyQuota, date],
     ),
   );
   const storedPlan = useAppSelector((state) => state.wordPlan.plan);
-  const plan =
-    storedPlan?.query.bookId === bookId && storedPlan.query.date === date ? storedPlan : null;
+  const isCurrent = storedPlan?.query.bookId === bookId && storedPlan.query.date === date;
+  const plan = isCurrent && query.error === undefined ? storedPlan : null;
 
   return {
     book: getWordBook(bookId),
     date,
     plan,
     words: plan ? findWords(plan.terms) : [],
-    error,
-    reloadPlan,
+    query,
   };
 }

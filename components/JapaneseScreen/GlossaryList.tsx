@@ -24,10 +24,12 @@ function GlossaryRow({ note, term, kana, romaji, meaning, isUnmatched }: Glossar
           {note}
         </AppText>
       )}
-      <AppText variant="title" selectable>
-        {term}
-      </AppText>
-      <AppText variant="secondary">{kana === '' ? romaji : `${kana}\n${romaji}`}</AppText>
+      <View style={[layout.wrappingRow, styles.headword]}>
+        <AppText variant="title" selectable>
+          {term}
+        </AppText>
+        <AppText variant="secondary">{kana === '' ? romaji : `${kana} · ${romaji}`}</AppText>
+      </View>
       <AppText>{meaning}</AppText>
     </View>
   );
@@ -44,5 +46,6 @@ export default function GlossaryList({ lines }: { lines: GlossaryLine[] }) {
 }
 
 const styles = StyleSheet.create({
+  headword: { rowGap: 2 },
   row: { gap: 2 },
 });

@@ -8,7 +8,7 @@ import Card from '@/components/ui/Card';
 import { layout, spacing, type Tone } from '@/components/ui/theme';
 import type { StripDocument } from '@/types/strip';
 
-const THUMBNAIL_HEIGHT = 116;
+const THUMBNAIL_HEIGHT = 132;
 
 interface PracticeTileProps {
   title: string;

@@ -1,14 +1,11 @@
-import { renderStrip } from '@/raster/renderStrip';
 import { loadStrokePaths } from '@/study/chinese/strokeOrder';
 import { countBlackDots } from '@/test/bitmapInspection';
 import { listStripTexts } from '@/test/listStripTexts';
-import { createNodeRasterContext } from '@/test/nodeRasterContext';
+import { renderDocument } from '@/test/renderBlocks';
 import type { Shape } from '@/types/shape';
 import type { StripDocument } from '@/types/strip';
 
 import { buildGridPracticeStrip, type GridPracticeOptions } from './buildGridPracticeStrip';
-
-const contextPromise = createNodeRasterContext();
 
 function buildStrip(
   overrides: Partial<GridPracticeOptions>,
@@ -30,7 +27,7 @@ function countShapes({ blocks }: StripDocument, predicate: (shape: Shape) => boo
 }
 
 async function countPrintedDots(document: StripDocument): Promise<number> {
-  const [bitmap] = await renderStrip(await contextPromise, document);
+  const [bitmap] = await renderDocument(document);
   return countBlackDots(bitmap);
 }
 

@@ -14,10 +14,7 @@ export type DrillFailure =
 export type DrillResult = { status: 'generated'; problems: Problem[] } | DrillFailure;
 
 /** Returns `problemCount` distinct equations, or the whole pool when it is smaller. */
-function sampleEquations(
-  settings: DrillSettings,
-  random: RandomGenerator,
-): Equation[] {
+function sampleEquations(settings: DrillSettings, random: RandomGenerator): Equation[] {
   const equations: Equation[] = [];
   for (const equation of iterateEquationPool(settings, random)) {
     equations.push(equation);

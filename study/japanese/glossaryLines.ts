@@ -30,6 +30,6 @@ export function formatGlossaryLine(
     romaji: romanizeReading(entry),
     meaning: languages
       .map((language) => entry[language].join(GLOSS_SEPARATORS[language]))
-      .join('\n'),
+      .join(' / '),
   };
 }
