@@ -1,5 +1,9 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
+import type { MonoBitmap } from '@/types/bitmap';
+import { memoize } from '@/utils/memoize';
+import { STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
+
 import { createBitmap, sliceBitmap } from '../bitmap';
 import { createSkiaImage } from '../grayImage';
 import { toSkiaMatrix } from '../matrix';
@@ -9,10 +13,6 @@ import { binarizeInk } from './binarizeInk';
 import { toRect } from './bounds';
 import { createImagePaint } from './imagePaint';
 import type { Placement, StripLayout } from './layout/placement';
-
-import type { MonoBitmap } from '@/types/bitmap';
-import { memoize } from '@/utils/memoize';
-import { STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
 
 const BAND_ROW_COUNT = 512;
 /** A digital page has no noise, so a lower threshold can keep its hairlines. */

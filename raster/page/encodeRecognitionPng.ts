@@ -1,3 +1,5 @@
+import type { PageSettings } from '@/types/page';
+
 import { createSkiaImage } from '../grayImage';
 import type { RasterContext } from '../rasterContext';
 import { type RenderScope, runInRenderScope } from '../renderScope';
@@ -7,8 +9,6 @@ import { drawPlacements } from './drawLayout';
 import { setLinearFilter } from './imagePaint';
 import { placeUpright } from './layout/placement';
 import { loadPage } from './pipeline';
-
-import type { PageSettings } from '@/types/page';
 
 /** ML Kit gains nothing above 24 pixels a character, and Tesseract is best near 32. */
 const CHARACTER_SIZE = 36;

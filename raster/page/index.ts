@@ -1,12 +1,12 @@
+import type { MonoBitmap } from '@/types/bitmap';
+import type { PageSettings } from '@/types/page';
+import type { CropRect } from '@/types/photo';
+
 import type { RasterContext } from '../rasterContext';
 import type { RenderScope } from '../renderScope';
 import { drawLayout } from './drawLayout';
 import { layOutPage, selectLayout } from './layout/layOutPage';
 import { loadPage } from './pipeline';
-
-import type { MonoBitmap } from '@/types/bitmap';
-import type { PageLayout, PageSettings } from '@/types/page';
-import type { CropRect } from '@/types/photo';
 
 export { encodeRecognitionPng } from './encodeRecognitionPng';
 
@@ -16,28 +16,7 @@ export interface PageStrip {
   splitRowIndexes: number[];
 }
 
-export interface PageSummary {
-  /** The layout in the settings, with `auto` resolved. */
-  layout: PageLayout;
-  isBlank: boolean;
-  hasRedInk: boolean;
-}
-
-/** Analyzes a page without drawing it. Rejects with `UnreadableImageError`, as all of these do. */
-export async function inspectPage(
-  context: RasterContext,
-  uri: string,
-  settings: PageSettings,
-): Promise<PageSummary> {
-  const { analyze, penGains } = await loadPage(context, uri, settings.crop);
-  const page = await analyze(settings);
-  return {
-    layout: settings.layout === 'auto' ? selectLayout(page) : settings.layout,
-    isBlank: page.elements.length === 0,
-    hasRedInk: penGains.red > 0,
-  };
-}
-
+/** Rejects with `UnreadableImageError`, as every function of this module does. */
 export async function detectRedInk(
   context: RasterContext,
   uri: string,

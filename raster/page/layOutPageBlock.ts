@@ -1,8 +1,8 @@
+import type { PageBlock, StripBlock } from '@/types/strip';
+
 import { type Layout, stackLayouts } from '../layout/layout';
 import type { RenderScope } from '../renderScope';
 import { renderPage } from './index';
-
-import type { PageBlock, StripBlock } from '@/types/strip';
 
 function buildStripHeader(index: number, stripCount: number): StripBlock[] {
   const label: StripBlock = {

@@ -1,13 +1,13 @@
+import type { EraserStroke, PageSettings } from '@/types/page';
+import type { CropRect } from '@/types/photo';
+import { memoize } from '@/utils/memoize';
+
 import type { RasterContext } from '../rasterContext';
 import { runInRenderScope } from '../renderScope';
 import { analyzePage, type PageAnalysis } from './analysis/analyzePage';
 import { eraseStrokes } from './ink/eraseStrokes';
 import { extractInk, measurePenGains, type PenGains } from './ink/extractInk';
 import { flattenPage } from './ink/flattenPage';
-
-import type { EraserStroke, PageSettings } from '@/types/page';
-import type { CropRect } from '@/types/photo';
-import { memoize } from '@/utils/memoize';
 
 /** The strips with and without red ink are shown side by side. */
 const CACHED_VARIANT_COUNT = 2;

@@ -11,7 +11,7 @@ import type { PageTraits } from '../ink/flattenPage';
 import { sumBy } from '../statistics';
 import { buildTextLine } from './buildTextLine';
 import { type Cluster, createCluster } from './cluster';
-import type { Component } from './findComponents';
+import { type Component, touchesBorder } from './findComponents';
 import { findFigures, findRuledTables, isFrame } from './findFigures';
 import { findFragments } from './findFragments';
 import { findSegments } from './findSegments';
@@ -40,16 +40,18 @@ interface Column {
   figures: Cluster[];
 }
 
-function isSpeck(line: Cluster, glyphHeight: number): boolean {
+/** Tests for a line of dirt, or of the slivers that a crop or a shadow leaves at the border. */
+function isSpeck({ components }: Cluster, ink: GrayImage, glyphHeight: number): boolean {
   return (
-    line.components.length < 3 &&
-    line.components.every(
-      (part) => Math.max(getWidth(part), getHeight(part)) < Math.max(5, 0.35 * glyphHeight),
-    )
+    components.length < 3 &&
+    components.every((component) => {
+      const maxSize = (touchesBorder(component, ink) ? 0.9 : 0.35) * glyphHeight;
+      return Math.max(getWidth(component), getHeight(component)) < Math.max(5, maxSize);
+    })
   );
 }
 
-function findColumns(components: Component[], glyphHeight: number): Column[] {
+function findColumns(components: Component[], ink: GrayImage, glyphHeight: number): Column[] {
   const tables = findRuledTables(components, glyphHeight).map((bounds) =>
     createCluster(components.filter((component) => containsCenter(bounds, component))),
   );
@@ -64,7 +66,7 @@ function findColumns(components: Component[], glyphHeight: number): Column[] {
     lines: joinLines(
       clusters.filter((cluster) => !figures.includes(cluster)),
       glyphHeight,
-    ).filter((line) => !isSpeck(line, glyphHeight)),
+    ).filter((line) => !isSpeck(line, ink, glyphHeight)),
     figures: clusters.filter((cluster) => figures.includes(cluster)),
   }));
 }
@@ -91,6 +93,7 @@ export async function analyzePage(
   );
   const columns = findColumns(
     components.filter((component) => !frames.includes(component)),
+    ink,
     glyphHeight,
   );
   await yieldIfDue();

@@ -1,4 +1,5 @@
 import {
+  type Bounds,
   getCenterX,
   getCenterY,
   getDistance,
@@ -14,29 +15,32 @@ import { type Cluster, groupNeighbors, mergeClusters } from './cluster';
 // Lengths are multiples of the page's glyph height.
 export const MAX_MARK_HEIGHT = 0.5;
 const MAX_ATTACHMENT_GAP = 0.75;
+const MAX_MARK_GAP = 0.5;
 const MIN_RULE_WIDTH = 8;
+
+function isRule(bounds: Bounds): boolean {
+  return getWidth(bounds) > 6 * getHeight(bounds);
+}
+
+/** Returns the vertical gap from `mark` to the glyphs of `host` around it, or Infinity if too far. */
+function measureMarkGap(mark: Cluster, host: Cluster, glyphHeight: number): number {
+  if (getDistance(mark, host) >= MAX_ATTACHMENT_GAP * glyphHeight) return Infinity;
+  const glyphs = host.components.filter(
+    (glyph) => !isRule(glyph) && getHorizontalGap(mark, glyph) < 2 * glyphHeight,
+  );
+  const gap = getVerticalGap(mark, glyphs.length > 0 ? uniteBounds(glyphs) : host);
+  const isUnderline = mark.top > getCenterY(host) && gap < 0.35 * glyphHeight;
+  const isAttached =
+    getWidth(mark) < MIN_RULE_WIDTH * glyphHeight ? gap < MAX_MARK_GAP * glyphHeight : isUnderline;
+  return isAttached ? gap : Infinity;
+}
 
 /** Joins each dot, accent and punctuation mark that stands alone to the nearest fragment. */
 export function attachMarks(fragments: Cluster[], glyphHeight: number): Cluster[] {
-  const isAttached = (mark: Cluster, host: Cluster) => {
-    if (getDistance(mark, host) >= MAX_ATTACHMENT_GAP * glyphHeight) return false;
-    const isUnderline =
-      mark.top > getCenterY(host) && getVerticalGap(mark, host) < 0.35 * glyphHeight;
-    return isUnderline || getWidth(mark) < MIN_RULE_WIDTH * glyphHeight;
-  };
   const isMark = (fragment: Cluster) => getHeight(fragment) < MAX_MARK_HEIGHT * glyphHeight;
   const groups = fragments.filter((fragment) => !isMark(fragment)).map((host) => [host]);
   const isolatedMarks = fragments.filter(isMark).filter((mark) => {
-    const group = findMinimum(
-      groups.filter(([host]) => isAttached(mark, host)),
-      ([host]) => {
-        const neighbors = host.components.filter(
-          (glyph) =>
-            getWidth(glyph) < 4 * glyphHeight && getHorizontalGap(mark, glyph) < 2 * glyphHeight,
-        );
-        return getVerticalGap(mark, neighbors.length > 0 ? uniteBounds(neighbors) : host);
-      },
-    );
+    const group = findMinimum(groups, ([host]) => measureMarkGap(mark, host, glyphHeight));
     group?.push(mark);
     return !group;
   });
@@ -64,7 +68,7 @@ function isDetachedPart(part: Cluster, fragment: Cluster, glyphHeight: number): 
     getWidth(part) < 2.5 * glyphHeight &&
     getHeight(part) < 0.8 * glyphHeight &&
     fragment.components.some(
-      (glyph) => getWidth(glyph) < 4 * glyphHeight && getDistance(glyph, part) < 0.2 * glyphHeight,
+      (glyph) => !isRule(glyph) && getDistance(glyph, part) < 0.2 * glyphHeight,
     )
   );
 }

@@ -80,3 +80,11 @@ export function findComponents(
   }
   return [...components.values()];
 }
+
+export function touchesBorder({ runs }: Component, { width, height }: GrayImage): boolean {
+  for (let index = 0; index < runs.length; index += 3) {
+    const isOnEdgeRow = runs[index] === 0 || runs[index] === height - 1;
+    if (isOnEdgeRow || runs[index + 1] === 0 || runs[index + 2] === width) return true;
+  }
+  return false;
+}

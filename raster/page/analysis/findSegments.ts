@@ -127,7 +127,12 @@ export function findSegments(line: Cluster, source: InkSource, glyphHeight: numb
     if (!underlinedSegments.includes(segment)) return [segment];
     const glyphs = upperSegments
       .filter((glyph) => getHorizontalGap(glyph, segment) < 0)
-      .map((glyph) => ({ ...glyph, underlineBottom: segment.bottom }));
+      .map((glyph) => ({
+        ...glyph,
+        underlineBottom: Math.max(
+          ...profile.bottoms.subarray(glyph.left - profile.left, glyph.right - profile.left),
+        ),
+      }));
     const parts = [...glyphs, ...findAnswerBlanks(segment, glyphs, glyphHeight)];
     parts.sort((first, second) => first.left - second.left);
     parts[0].left = segment.left;

@@ -19,7 +19,7 @@ const MAX_SHOW_THROUGH_PEAK = 0.5;
 /** Three pixels from a sharp mark, as a fraction of its peak. */
 const MAX_SURROUNDING_DARKNESS = 0.15;
 /** In standard deviations of the noise. */
-const MAX_NOISE_PEAK = 3;
+const MAX_NOISE_PEAK = 3.5;
 
 export interface InkMeasurement {
   /** The darkness of a stroke's core. */
@@ -39,14 +39,16 @@ function measureInkLevel({ pixels }: GrayImage): number {
   return Math.max(MIN_INK_LEVEL, getHistogramQuantile(histogram, 0.8));
 }
 
-function measureGlyphHeight(components: Component[], imageHeight: number): number {
-  const histogram = new Float64Array(imageHeight + 1);
+function measureGlyphHeight(components: Component[], ink: GrayImage): number {
+  const histogram = new Float64Array(ink.height + 1);
   for (const component of components) {
     const height = getHeight(component);
     // Weighting by height discounts dots; the limit discounts figures.
     if (height >= MIN_GLYPH_HEIGHT) histogram[height] += Math.min(height, 60);
   }
-  return Math.max(MIN_GLYPH_HEIGHT, getHistogramQuantile(histogram, 0.7));
+  // On a page with only a drawing, the upper limit keeps it from counting as one character.
+  const maxHeight = Math.max(ink.width, ink.height) / 10;
+  return Math.max(MIN_GLYPH_HEIGHT, Math.min(maxHeight, getHistogramQuantile(histogram, 0.7)));
 }
 
 /** Pencil and fine print are faint but sharp, whereas paper diffuses the print on its other side. */
@@ -73,7 +75,7 @@ export function measureInk(ink: GrayImage, { isDigital, noiseRatio }: PageTraits
   );
   const isAboveNoise = (component: Component) =>
     component.peakDarkness > MAX_NOISE_PEAK * 255 * noiseRatio;
-  const glyphHeight = measureGlyphHeight(candidates.filter(isAboveNoise), ink.height);
+  const glyphHeight = measureGlyphHeight(candidates.filter(isAboveNoise), ink);
   const isNoise = (component: Component) =>
     component.pixelCount < clamp((glyphHeight / 12) ** 2, 3, 12) ||
     (!isAboveNoise(component) &&

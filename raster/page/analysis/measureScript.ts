@@ -4,6 +4,8 @@ import type { Segment } from './findSegments';
 
 /** The height of a Chinese character over that of a Latin capital of the same font size. */
 const CHARACTER_SIZE_PER_CAP_HEIGHT = 1.28;
+/** An upper limit, which keeps the brackets of a formula from counting as capitals. */
+const CHARACTER_SIZE_PER_X_HEIGHT = 2.2;
 
 export interface ScriptMetrics {
   /** The text has Chinese or Japanese characters, between which a line may break. */
@@ -33,7 +35,10 @@ function measureGlyphs(glyphs: Segment[], minDenseFraction: number): ScriptMetri
   const isIdeographic = getDenseFraction(glyphs) > minDenseFraction / (isMostlySquare ? 4 : 1);
   const characterSize = isIdeographic
     ? getQuantile(glyphs.filter((glyph) => glyph.denseColumnCount > 0).map(getHeight), 0.55)
-    : tallHeight * CHARACTER_SIZE_PER_CAP_HEIGHT;
+    : Math.min(
+        tallHeight * CHARACTER_SIZE_PER_CAP_HEIGHT,
+        getQuantile(glyphs.map(getHeight), 0.25) * CHARACTER_SIZE_PER_X_HEIGHT,
+      );
   return { isIdeographic, characterSize };
 }
 

@@ -1,7 +1,7 @@
-import type { GrayImage } from '../../grayImage';
-
 import type { EraserStroke } from '@/types/page';
 import type { CropRect } from '@/types/photo';
+
+import type { GrayImage } from '../../grayImage';
 
 function eraseDisc(ink: GrayImage, centerX: number, centerY: number, radius: number): void {
   const endY = Math.min(ink.height, centerY + radius);

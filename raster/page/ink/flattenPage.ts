@@ -1,11 +1,11 @@
 import type { SkImage, SkSurface } from '@shopify/react-native-skia';
 
+import type { CropRect } from '@/types/photo';
+
 import type { RenderScope } from '../../renderScope';
 import { createImagePaint, setLinearFilter } from '../imagePaint';
 import { estimateBackground } from './estimateBackground';
 import { type Exposure, measureExposure } from './measureExposure';
-
-import type { CropRect } from '@/types/photo';
 
 /** An A4 page at 200 dpi. */
 const MAX_PIXEL_COUNT = 4_000_000;
@@ -14,7 +14,7 @@ const MAX_WIDTH = 2400;
 const MAX_HEIGHT = 4096;
 const BACKGROUND_WIDTH = 384;
 /** The paper level is lowered by this many standard deviations, so that its noise turns white. */
-const NOISE_MARGIN = 1.2;
+const NOISE_MARGIN = 1.5;
 const BLUR_SIGMA_PER_NOISE_RATIO = 13;
 const MAX_BLUR_SIGMA = 1.2;
 

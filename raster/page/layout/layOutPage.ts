@@ -1,3 +1,6 @@
+import type { PageLayout } from '@/types/page';
+import { CONTENT_WIDTH_DOTS, STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
+
 import type { PageAnalysis } from '../analysis/analyzePage';
 import { type Bounds, getHeight, getWidth } from '../bounds';
 import { getMedian, sumBy } from '../statistics';
@@ -10,9 +13,6 @@ import {
   placeUpright,
   type StripLayout,
 } from './placement';
-
-import type { PageLayout } from '@/types/page';
-import { CONTENT_WIDTH_DOTS, STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
 
 /** Cropping to the ink enlarges a page at most this much, so that a lone page number stays small. */
 const MAX_CROP_ZOOM = 4;
@@ -34,7 +34,10 @@ function getSidewaysScale(page: PageAnalysis): number {
 /** Handwriting has no reliable word gaps, and rules or pen marks fuse lines into a figure. */
 function isReflowSafe({ elements, characterSize }: PageAnalysis): boolean {
   const lines = elements.flatMap((element) => (element.type === 'paragraph' ? element.lines : []));
-  const baselineDeviation = getMedian(lines.map((line) => line.baselineDeviation));
+  // Each line counts once per word, because a short line is a poor sample.
+  const baselineDeviation = getMedian(
+    lines.flatMap((line) => line.words.map(() => line.baselineDeviation)),
+  );
   const isGlyph = (bounds: Bounds) => getHeight(bounds) > 0.3 * characterSize;
   const isTooWide = (bounds: Bounds) =>
     (CONTENT_WIDTH_DOTS / getWidth(bounds)) * characterSize < MIN_CHARACTER_DOTS;

@@ -1,3 +1,5 @@
+import { CONTENT_WIDTH_DOTS, STRIP_MARGIN_DOTS, STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
+
 import type { PageAnalysis } from '../analysis/analyzePage';
 import type { Figure } from '../analysis/groupParagraphs';
 import { getCenterX, getHeight, getWidth } from '../bounds';
@@ -10,8 +12,6 @@ import {
   type StripLayout,
 } from './placement';
 import { type PositionedWord, wrapParagraph } from './wrapParagraph';
-
-import { CONTENT_WIDTH_DOTS, STRIP_MARGIN_DOTS, STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
 
 /** A multiple of the character size. */
 const LINE_HEIGHT = 1.4;

@@ -1,6 +1,6 @@
-import { type Bounds, getHeight, getWidth } from '../bounds';
-
 import type { AffineMatrix } from '@/types/shape';
+
+import { type Bounds, getHeight, getWidth } from '../bounds';
 
 /** Characters smaller than this many dots are illegible. */
 export const MIN_CHARACTER_DOTS = 16;

@@ -1,8 +1,8 @@
+import { CONTENT_WIDTH_DOTS } from '@/utils/stripGeometry';
+
 import type { TextLine, Word } from '../analysis/buildTextLine';
 import type { Paragraph } from '../analysis/groupParagraphs';
 import { type Bounds, getHeight, getWidth } from '../bounds';
-
-import { CONTENT_WIDTH_DOTS } from '@/utils/stripGeometry';
 
 const MAX_HEADING_DOTS = 34;
 // Multiples of the line's character size.
