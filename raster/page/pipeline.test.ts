@@ -64,6 +64,7 @@ it('applies the EXIF orientation', async () => {
 it.each([
   ['a white page', { ...PAGE, marks: [] }],
   ['a noisy photo of blank paper', { ...PAGE, marks: [], paperColor: '#908878', noiseLevel: 6 }],
+  ['a black page', { ...PAGE, marks: [], paperColor: 'black' }],
   ['a single pixel', { width: 1, height: 1, marks: [] }],
 ])('prints nothing for %s', async (_, fixture) => {
   expect(await renderFixture(fixture)).toEqual([]);
@@ -81,6 +82,14 @@ it.each(['auto', 'reflow', 'sideways', 'fit', 'strips'] as const)(
     expect(bitmap.rowCount).toBeGreaterThan(100);
   },
 );
+
+it('prints a halftone as one picture', async () => {
+  const uri = createPngUri(640, 640, (x, y) => (x % 4 < 2 && y % 4 < 2 ? 0 : 255));
+
+  const [bitmap] = await renderPageUri(uri, { layout: 'reflow' });
+
+  expect(bitmap.rowCount).toBeLessThan(400);
+});
 
 it('rejects a file that is not an image', async () => {
   await expect(renderPageUri('data:image/png;base64,AAAA')).rejects.toThrow(UnreadableImageError);

@@ -3,7 +3,13 @@ import fc from 'fast-check';
 import { createTextLines, type PageFixture, type TextMark } from '@/test/pageFixtures';
 import { analyzeFixture } from '@/test/pageInspection';
 
-import { type Bounds, containsCenter, getHorizontalGap, getVerticalOverlap, getWidth } from '../bounds';
+import {
+  type Bounds,
+  containsCenter,
+  getHorizontalGap,
+  getVerticalOverlap,
+  getWidth,
+} from '../bounds';
 
 const SIZE = 32;
 const STYLE = { x: 30, y: 60, size: SIZE };
@@ -19,10 +25,7 @@ function analyzeMarks(marks: PageFixture['marks'], changes?: Partial<PageFixture
 function readTexts(areas: Bounds[], characters: (Bounds & { character: string })[]): string[] {
   return areas.map((area) =>
     characters
-      .filter(
-        (box) =>
-          -getHorizontalGap(area, box) > 0.12 * getWidth(box),
-      )
+      .filter((box) => -getHorizontalGap(area, box) > 0.12 * getWidth(box))
       .filter((box) => getVerticalOverlap(area, box) > 0.5)
       .map(({ character }) => character)
       .join('')

@@ -14,7 +14,7 @@ import { type Cluster, createCluster } from './cluster';
 import { type Component, touchesBorder } from './findComponents';
 import { findFigures, findRuledTables, isFrame } from './findFigures';
 import { findFragments } from './findFragments';
-import { findSegments } from './findSegments';
+import { findSegments, type Segment } from './findSegments';
 import { type Figure, groupParagraphs, type PageElement } from './groupParagraphs';
 import { joinLines } from './joinLines';
 import { measureInk } from './measureInk';
@@ -60,8 +60,12 @@ function findColumns(components: Component[], ink: GrayImage, glyphHeight: numbe
     components.filter((component) => !tableParts.has(component)),
     glyphHeight,
   );
-  const graphics = [...tables, ...text.graphics.map((graphic) => createCluster([graphic]))];
-  const { figures, fragments } = findFigures(graphics, text.fragments, glyphHeight);
+
+  const { figures, fragments } = findFigures(
+    [...tables, ...text.graphics],
+    text.fragments,
+    glyphHeight,
+  );
   return splitColumns([...figures, ...fragments], glyphHeight).map((clusters) => ({
     lines: joinLines(
       clusters.filter((cluster) => !figures.includes(cluster)),
@@ -91,6 +95,8 @@ export async function analyzePage(
   const frames = components.filter((component) =>
     isFrame(component, components, glyphHeight, skew),
   );
+  await yieldIfDue();
+
   const columns = findColumns(
     components.filter((component) => !frames.includes(component)),
     ink,
@@ -98,10 +104,13 @@ export async function analyzePage(
   );
   await yieldIfDue();
 
-  const columnSegments = columns.map(({ lines }) =>
-    lines.map((line) => findSegments(line, { ink, threshold, skew }, glyphHeight)),
-  );
-  await yieldIfDue();
+  const columnSegments = columns.map((): Segment[][] => []);
+  for (const [columnIndex, { lines }] of columns.entries()) {
+    for (const line of lines) {
+      columnSegments[columnIndex].push(findSegments(line, { ink, threshold, skew }, glyphHeight));
+      await yieldIfDue();
+    }
+  }
 
   const script = measurePageScript(columnSegments.flat(2), glyphHeight);
   const elements = columns.flatMap(({ figures }, columnIndex) => {

@@ -1,6 +1,6 @@
 import type { Bounds } from '../bounds';
 import type { GrayImage } from '../../grayImage';
-import { findRoot, mergeSets } from './disjointSets';
+import { mergeSets } from './disjointSets';
 
 /** An 8-connected area of ink. */
 export interface Component extends Bounds {
@@ -10,17 +10,19 @@ export interface Component extends Bounds {
   peakDarkness: number;
 }
 
-/** Finds the connected areas whose pixels are at least `threshold`, which must be positive. */
-export function findComponents(
-  { width, height, pixels }: GrayImage,
-  threshold: number,
-): Component[] {
+/** Parallel arrays in raster order. `parents` links each run to an earlier one that it touches. */
+interface Runs {
+  rows: number[];
+  starts: number[];
+  ends: number[];
+  peaks: number[];
+  parents: number[];
+}
+
+function findRuns({ width, height, pixels }: GrayImage, threshold: number): Runs {
   const words = new Int32Array(pixels.buffer, pixels.byteOffset, pixels.length >> 2);
-  const rows: number[] = [];
-  const starts: number[] = [];
-  const ends: number[] = [];
-  const peaks: number[] = [];
-  const parents: number[] = [];
+  const runs: Runs = { rows: [], starts: [], ends: [], peaks: [], parents: [] };
+  const { rows, starts, ends, peaks, parents } = runs;
   let runCount = 0;
   let aboveIndex = 0;
   for (let y = 0; y < height; y++) {
@@ -30,47 +32,51 @@ export function findComponents(
     for (let offset = rowOffset; offset < rowEnd; offset++) {
       if ((offset & 3) === 0) {
         // Most of a page is paper, which is skipped four pixels at a time.
-        let wordIndex = offset >> 2;
-        while (words[wordIndex] === 0 && offset < rowEnd) {
-          wordIndex++;
-          offset += 4;
-        }
+        while (words[offset >> 2] === 0 && offset < rowEnd) offset += 4;
         if (offset >= rowEnd) break;
       }
-      if (pixels[offset] < threshold) continue;
+      let peak = pixels[offset];
+      if (peak < threshold) continue;
       const start = offset - rowOffset;
-      let peak = 0;
-      for (; offset < rowEnd; offset++) {
+      while (++offset < rowEnd) {
         const darkness = pixels[offset];
         if (darkness < threshold) break;
         if (darkness > peak) peak = darkness;
       }
       const end = offset - rowOffset;
-      rows.push(y);
-      starts.push(start);
-      ends.push(end);
-      peaks.push(peak);
-      parents.push(runCount);
+      rows[runCount] = y;
+      starts[runCount] = start;
+      ends[runCount] = end;
+      peaks[runCount] = peak;
+      let parent = runCount;
       while (aboveIndex < firstRunIndex && ends[aboveIndex] < start) aboveIndex++;
       for (let index = aboveIndex; index < firstRunIndex && starts[index] <= end; index++) {
-        mergeSets(parents, index, runCount);
+        if (parent === runCount) parent = parents[index];
+        else mergeSets(parents, parent, index);
       }
-      runCount++;
+      parents[runCount++] = parent;
     }
     aboveIndex = firstRunIndex;
   }
+  return runs;
+}
 
-  const components = new Map<number, Component>();
-  for (let index = 0; index < runCount; index++) {
-    const root = findRoot(parents, index);
+/** Finds the connected areas whose pixels are at least `threshold`, which must be positive. */
+export function findComponents(image: GrayImage, threshold: number): Component[] {
+  const { rows, starts, ends, peaks, parents } = findRuns(image, threshold);
+  const components: Component[] = [];
+  const labels = new Int32Array(parents.length);
+  for (let index = 0; index < parents.length; index++) {
     const y = rows[index];
     const left = starts[index];
     const right = ends[index];
-    let component = components.get(root);
-    if (!component) {
-      component = { left, top: y, right, bottom: y, runs: [], pixelCount: 0, peakDarkness: 0 };
-      components.set(root, component);
+    if (parents[index] === index) {
+      labels[index] = components.length;
+      components.push({ left, top: y, right, bottom: y, runs: [], pixelCount: 0, peakDarkness: 0 });
+    } else {
+      labels[index] = labels[parents[index]];
     }
+    const component = components[labels[index]];
     if (left < component.left) component.left = left;
     if (right > component.right) component.right = right;
     if (peaks[index] > component.peakDarkness) component.peakDarkness = peaks[index];
@@ -78,7 +84,7 @@ export function findComponents(
     component.pixelCount += right - left;
     component.runs.push(y, left, right);
   }
-  return [...components.values()];
+  return components;
 }
 
 export function touchesBorder({ runs }: Component, { width, height }: GrayImage): boolean {

@@ -22,11 +22,15 @@ const MAX_BRACKET_WIDTH = 1.5;
 const MAX_BRACKET_HEIGHT = 9;
 const MIN_AXIS_WIDTH = 8;
 
+// A page with more is a texture or a halftone, on which the pairwise searches would take minutes.
+const MAX_COMPONENT_COUNT = 20_000;
+const MAX_FRAGMENT_COUNT = 3000;
+
 export interface Fragments {
   /** Runs of text on one line, with no gap wider than a word space. */
   fragments: Cluster[];
   /** Components that are not text: parts of figures and tables, and pen marks across lines. */
-  graphics: Component[];
+  graphics: Cluster[];
 }
 
 function chainGlyphs(glyphs: Component[], glyphHeight: number): Cluster[] {
@@ -78,7 +82,11 @@ export function findFragments(components: Component[], glyphHeight: number): Fra
     getWidth(component) < MIN_AXIS_WIDTH * glyphHeight;
   const glyphs = components.filter(isRegular);
   const regularGlyphCount = glyphs.length;
+  const texture = { fragments: [], graphics: [createCluster(components)] };
+  if (components.length > MAX_COMPONENT_COUNT) return texture;
   const regularFragments = chainGlyphs(glyphs, glyphHeight);
+  if (regularFragments.length > MAX_FRAGMENT_COUNT) return texture;
+
   const graphics: Component[] = [];
 
   for (const component of components.filter((candidate) => !isRegular(candidate))) {
@@ -108,6 +116,6 @@ export function findFragments(components: Component[], glyphHeight: number): Fra
     glyphs.length === regularGlyphCount ? regularFragments : chainGlyphs(glyphs, glyphHeight);
   return {
     fragments: attachMarks(joinStackedFragments(fragments, glyphHeight), glyphHeight),
-    graphics,
+    graphics: graphics.map((graphic) => createCluster([graphic])),
   };
 }

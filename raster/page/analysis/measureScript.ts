@@ -30,11 +30,18 @@ function measureGlyphs(glyphs: Segment[], minDenseFraction: number): ScriptMetri
   const squares = glyphs.filter(
     (glyph) => getHeight(glyph) > 0.85 * tallHeight && getWidth(glyph) > 0.75 * tallHeight,
   );
-  // Blur fuses strokes, so fewer dense columns suffice when most glyphs are full-height squares.
-  const isMostlySquare = sumBy(squares, getWidth) > 0.65 * sumBy(glyphs, getWidth);
-  const isIdeographic = getDenseFraction(glyphs) > minDenseFraction / (isMostlySquare ? 4 : 1);
+  const width = sumBy(glyphs, getWidth);
+  const squareFraction = sumBy(squares, getWidth) / width;
+  const spaceCount = glyphs
+    .slice(1)
+    .filter((glyph, index) => glyph.left - glyphs[index].right > 0.25 * tallHeight).length;
+  // Blur fuses strokes, so full-height squares and a lack of word spaces are evidence too.
+  const isIdeographic =
+    getDenseFraction(glyphs) > minDenseFraction / (squareFraction > 0.65 ? 4 : 1) ||
+    (squareFraction > 0.85 && width > 6 * tallHeight * (spaceCount + 2));
+  const ideographs = glyphs.filter((glyph) => glyph.denseColumnCount > 0);
   const characterSize = isIdeographic
-    ? getQuantile(glyphs.filter((glyph) => glyph.denseColumnCount > 0).map(getHeight), 0.55)
+    ? getQuantile((ideographs.length > 0 ? ideographs : squares).map(getHeight), 0.55)
     : Math.min(
         tallHeight * CHARACTER_SIZE_PER_CAP_HEIGHT,
         getQuantile(glyphs.map(getHeight), 0.25) * CHARACTER_SIZE_PER_X_HEIGHT,

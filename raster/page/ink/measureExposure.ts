@@ -55,7 +55,7 @@ export function measureExposure({ width, height, pixels }: GrayImage): Exposure 
   const hasLightStrokes =
     lightStrokeCount > 2 * darkStrokeCount && getHistogramQuantile(levels, 0.5) < 160;
   const isInverted =
-    hasLightStrokes || (isDigital && mode < 80 && lightStrokeCount > darkStrokeCount);
+    hasLightStrokes || (isDigital && mode < 80 && lightStrokeCount >= darkStrokeCount);
   // The median absolute difference of two Gaussian samples is 0.95 standard deviations.
   const noiseLevel = getHistogramQuantile(differences, 0.5);
   const shadowLevel = isInverted

@@ -23,7 +23,8 @@ const MAX_PRINT_BASELINE_DEVIATION = 0.05;
 const MIN_DECIPHERABLE_DOTS = 10;
 
 function getFitScale({ contentBounds, ink }: PageAnalysis): number {
-  return CONTENT_WIDTH_DOTS / Math.max(getWidth(contentBounds), ink.width / MAX_CROP_ZOOM);
+  const minWidth = Math.max(ink.width, CONTENT_WIDTH_DOTS) / MAX_CROP_ZOOM;
+  return CONTENT_WIDTH_DOTS / Math.max(getWidth(contentBounds), minWidth);
 }
 
 function getSidewaysScale(page: PageAnalysis): number {

@@ -14,7 +14,7 @@ const MAX_PADDING = 0.4;
 
 export interface PositionedWord {
   word: Word;
-  /** The word with its share of the gaps around it, through which an underline continues. */
+  /** The word with its share of the gaps around it, into which underlines and faint strokes continue. */
   source: Bounds;
   scale: number;
   /** Dots from the start of the row. */
@@ -57,9 +57,9 @@ function scaleWords(
     const isRule = getHeight(fullWord) < 0.3 * characterSize;
     const maxRight = isRule ? fullWord.left + CONTENT_WIDTH_DOTS / lineScale : Infinity;
     const word = { ...fullWord, right: Math.min(fullWord.right, maxRight) };
-    const gapBefore =
-      index > 0 ? word.left - words[index - 1].right : (previousLine?.trailingGap ?? 4);
-    const gapAfter = index + 1 < words.length ? words[index + 1].left - fullWord.right : 4;
+    const gapBefore = index > 0 ? word.left - words[index - 1].right : Infinity;
+    const gapAfter = index + 1 < words.length ? words[index + 1].left - fullWord.right : Infinity;
+    const leadingGap = index > 0 ? limitGap(gapBefore, line) : (previousLine?.trailingGap ?? 0);
     const scale = Math.min(lineScale, CONTENT_WIDTH_DOTS / getWidth(word));
     const width = getWidth(word) * scale;
     const optionWidth = getOptionWidth(line, index) * scale;
@@ -68,12 +68,12 @@ function scaleWords(
       source: {
         left: word.left - getPadding(gapBefore),
         top: word.top - 1.5,
-        right: word.right + getPadding(gapAfter),
+        right: Math.min(maxRight, word.right + getPadding(gapAfter)),
         bottom: word.bottom + 1.5,
       },
       scale,
       width,
-      leadingGap: limitGap(gapBefore, line) * lineScale,
+      leadingGap: leadingGap * lineScale,
       requiredWidth: optionWidth > CONTENT_WIDTH_DOTS ? width : Math.max(width, optionWidth),
     };
   });
