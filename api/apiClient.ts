@@ -1,11 +1,10 @@
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
-import { z } from 'zod/mini';
 
 import { AppError, isErrorCode, type ErrorCode } from '@/utils/errors';
 
-const DEFAULT_TIMEOUT_MS = 20_000;
+import type { components } from './schema';
 
-const errorBodySchema = z.object({ error: z.object({ code: z.string() }) });
+const DEFAULT_TIMEOUT_MS = 20_000;
 
 /** Resolves with the response body, or rejects with an `AppError`. */
 export type SendRequest = <Body>(config: AxiosRequestConfig) => Promise<Body>;
@@ -15,7 +14,7 @@ function parseErrorCode(body: unknown): string | undefined {
   try {
     const json: unknown =
       body instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(body)) : body;
-    return errorBodySchema.parse(json).error.code;
+    return (json as components['schemas']['Error']).error.code;
   } catch {
     return undefined;
   }

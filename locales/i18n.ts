@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules, without which i18next applies English plural rules to Chinese.
+import 'intl-pluralrules';
+
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
