@@ -2,9 +2,9 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import type { WrongQuestion } from '@/db/schema';
 import { encodeCropJpeg } from '@/raster/encodeCropJpeg';
-import { encodeRecognitionPng } from '@/raster/page';
 import { copyMatchFields } from '@/services/copyMatchFields';
 import { deleteFiles } from '@/services/deleteFiles';
+import { recognizePage } from '@/services/recognizePage';
 import { storeDraftPhoto } from '@/services/storeDraftPhoto';
 import type { AppServices } from '@/services/types';
 import type { PageSettings } from '@/types/page';
@@ -47,11 +47,7 @@ export const recognizeCapture = createAppThunk(
     const pageSettings = { ...getState().capture.pageSettings, removeRedInk: true };
     let text = '';
     try {
-      const png = await encodeRecognitionPng(extra.raster, photoUri, pageSettings);
-      text = await extra.textRecognizer.recognizeText(
-        await extra.fileStore.writeTemporaryFile(png, 'png'),
-        'chinese',
-      );
+      text = await recognizePage(extra, photoUri, pageSettings, 'chinese');
     } finally {
       // After a failure the text is empty, so that the user can type it or keep the photo.
       if (!signal.aborted) {

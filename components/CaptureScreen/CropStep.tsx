@@ -1,18 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import CropEditor from '@/components/Photo/CropEditor';
+import CropPanel from '@/components/Photo/CropPanel';
 import Screen from '@/components/Screen';
-import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import Icon from '@/components/ui/Icon';
-import IconButton from '@/components/ui/IconButton';
 import { colors, layout, radii } from '@/components/ui/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import { setCaptureCrop, setCaptureStep } from '@/redux/captureSlice';
 import { replaceCapturePhoto } from '@/redux/captureThunks';
 import type { CropRect, Photo } from '@/types/photo';
-import { rotatePhoto } from '@/utils/photoFiles';
 
 import SavedQuestionsBar from './SavedQuestionsBar';
 
@@ -59,30 +56,19 @@ export default function CropStep({ photo }: { photo: Photo }) {
         </>
       }
     >
-      <View style={[layout.fill, layout.screenContent]}>
-        <View style={layout.row}>
-          <AppText variant="label" style={layout.fill}>
-            {t(savedCrops.length === 0 ? 'capture.cropHint' : 'capture.nextCropHint')}
-          </AppText>
-          <IconButton
-            icon="rotate-right"
-            label={t('photo.rotate')}
-            isOutlined
-            onPress={() => rotatePhoto(photo).then(replacePhoto)}
-          />
-        </View>
-        <CropEditor
-          photo={photo}
-          crop={crop}
-          onChange={(newCrop) => dispatch(setCaptureCrop(newCrop))}
-        >
-          {savedCrops.map((savedCrop, index) => (
-            <View key={index} style={[styles.savedCrop, getCropStyle(savedCrop)]}>
-              <Icon name="check-circle" size={18} color={colors.backdropLeaf} />
-            </View>
-          ))}
-        </CropEditor>
-      </View>
+      <CropPanel
+        hint={t(savedCrops.length === 0 ? 'capture.cropHint' : 'capture.nextCropHint')}
+        onRotate={replacePhoto}
+        photo={photo}
+        crop={crop}
+        onChange={(newCrop) => dispatch(setCaptureCrop(newCrop))}
+      >
+        {savedCrops.map((savedCrop, index) => (
+          <View key={index} style={[styles.savedCrop, getCropStyle(savedCrop)]}>
+            <Icon name="check-circle" size={18} color={colors.backdropLeaf} />
+          </View>
+        ))}
+      </CropPanel>
     </Screen>
   );
 }

@@ -1,20 +1,16 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { countRecords } from '@/db/allTables';
 import { addQuestion } from '@/redux/mistakesSlice';
 import { createSampleQuestion } from '@/dev/samples/createSampleQuestion';
 import { createTestApp, type TestApp } from '@/test/createTestApp';
 import { SAMPLE_MATCH } from '@/test/FakeBankApi';
-import { renderRoute } from '@/test/renderRoute';
+import { advanceTime, renderRoute } from '@/test/renderRoute';
 import { startPhotoCapture } from '@/test/startPhotoCapture';
 
 const RECOGNIZED_TEXT = '12. 已知x+1/x=3，求x2+1/x2的值';
 
 let app: TestApp;
-
-async function advanceTime(durationMs: number): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 beforeEach(async () => {
   app = await createTestApp({ isSignedIn: true });

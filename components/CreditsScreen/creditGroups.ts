@@ -32,7 +32,7 @@ export const CREDIT_GROUPS = [
   {
     name: 'fonts',
     credits: [
-      ['Noto Sans SC, Noto Serif SC, Noto Emoji', OPEN_FONT_LICENSE],
+      ['Noto Sans, Sans SC, Serif SC, Math, Symbols 2, Emoji', OPEN_FONT_LICENSE],
       ['LXGW WenKai', OPEN_FONT_LICENSE],
       ['Kose Font', OPEN_FONT_LICENSE],
       ['Material Design Icons (Pictogrammers)', 'Apache-2.0'],
@@ -41,7 +41,10 @@ export const CREDIT_GROUPS = [
   {
     name: 'software',
     credits: [
-      ['React Native, Expo, Redux Toolkit, axios, i18next, date-fns, WanaKana', 'MIT'],
+      [
+        'React Native, Expo, Redux Toolkit, axios, i18next, date-fns, WanaKana, JsBarcode, uqr',
+        'MIT',
+      ],
       ['MathJax, PDF.js, Drizzle ORM', 'Apache-2.0'],
       ['Skia', 'BSD-3-Clause'],
       ['ML Kit (Google)', 'developers.google.com/ml-kit/terms'],

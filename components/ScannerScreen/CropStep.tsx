@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import CropEditor from '@/components/Photo/CropEditor';
+import CropPanel from '@/components/Photo/CropPanel';
 import Screen from '@/components/Screen';
-import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
-import IconButton from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/theme';
 import type { Photo } from '@/types/photo';
-import { rotatePhoto } from '@/utils/photoFiles';
 
 import DiscardEditsButton from './DiscardEditsButton';
 import { useScanDraft } from './useScanDraft';
@@ -38,24 +35,13 @@ export default function CropStep({ photo }: { photo: Photo }) {
         </View>
       }
     >
-      <View style={[layout.fill, layout.screenContent]}>
-        <View style={layout.row}>
-          <AppText variant="label" style={layout.fill}>
-            {t('scanner.cropHint')}
-          </AppText>
-          <IconButton
-            icon="rotate-right"
-            label={t('photo.rotate')}
-            isOutlined
-            onPress={() => rotatePhoto(photo).then(replacePhoto)}
-          />
-        </View>
-        <CropEditor
-          photo={photo}
-          crop={pageSettings.crop}
-          onChange={(crop) => updateDraft({ pageSettings: { ...pageSettings, crop } })}
-        />
-      </View>
+      <CropPanel
+        hint={t('scanner.cropHint')}
+        onRotate={replacePhoto}
+        photo={photo}
+        crop={pageSettings.crop}
+        onChange={(crop) => updateDraft({ pageSettings: { ...pageSettings, crop } })}
+      />
     </Screen>
   );
 }
