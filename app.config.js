@@ -28,6 +28,13 @@ module.exports = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // Declared by the template or by libraries, for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       backgroundColor: '#E8F2DD',

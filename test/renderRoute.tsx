@@ -1,4 +1,4 @@
-import { renderRouter } from 'expo-router/testing-library';
+import { act, renderRouter } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 
 import AppProviders from '@/components/AppProviders';
@@ -13,4 +13,8 @@ export function renderRoute(testApp: TestApp, url: string) {
       <AppProviders {...testApp}>{children}</AppProviders>
     ),
   });
+}
+
+export async function advanceTime(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

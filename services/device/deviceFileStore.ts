@@ -38,9 +38,12 @@ function runAsPromise<Result>(operation: () => Result): Promise<Result> {
   return new Promise((resolve) => resolve(operation()));
 }
 
-/** Deletes the temporary files of earlier launches. */
 export function deleteTemporaryFiles(): void {
-  deleteIfExists(new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME));
+  for (const name of CACHE_DIRECTORY_NAMES) deleteIfExists(new Directory(Paths.cache, name));
+  // On iOS the image picker can write to the root of the cache.
+  for (const entry of Paths.cache.list()) {
+    if (entry instanceof File && !entry.name.startsWith(BUNDLED_ASSET_PREFIX)) entry.delete();
+  }
 }
 
 export const deviceFileStore: FileStore = {
@@ -65,10 +68,6 @@ export const deviceFileStore: FileStore = {
   deleteAllFiles: () =>
     runAsPromise(() => {
       deleteIfExists(new Directory(Paths.document, STORE_DIRECTORY_NAME));
-      for (const name of CACHE_DIRECTORY_NAMES) deleteIfExists(new Directory(Paths.cache, name));
-      // On iOS the image picker can write to the root of the cache.
-      for (const entry of Paths.cache.list()) {
-        if (entry instanceof File && !entry.name.startsWith(BUNDLED_ASSET_PREFIX)) entry.delete();
-      }
+      deleteTemporaryFiles();
     }),
 };
