@@ -1,9 +1,10 @@
-import { openPaper, previewPages, setPaperFilter } from './support/documents';
+import { openPaper, previewPages } from './support/documents';
 import { connectFakePrinter } from './support/fakePrinter';
 import { expect, test } from './support/fixtures';
 import { printFromPreview } from './support/preview';
 import { recognizeBitmapText } from './support/recognizeBitmapText';
 import { signIn } from './support/signIn';
+import { selectOption } from './support/study';
 
 test('acceptance 7: offline, Exam Papers lists only cached papers and Tools still open', async ({
   app,
@@ -29,10 +30,10 @@ test('prints a legible page of the paper that the filters select', async ({ app 
   await signIn(app);
   await app.openRoute('/study/papers');
   await connectFakePrinter(app);
-  await setPaperFilter(app, 'Grade', 'Grade 8');
-  await setPaperFilter(app, 'Subject', 'English');
-  await setPaperFilter(app, 'Term', 'Term 1');
-  await setPaperFilter(app, 'Type', 'Midterm');
+  await selectOption(app, 'Grade', 'Grade 8');
+  await selectOption(app, 'Subject', 'English');
+  await selectOption(app, 'Term', 'Term 1');
+  await selectOption(app, 'Type', 'Midterm');
   await expect(app.page.getByTestId('paper-card')).toHaveCount(1);
 
   await openPaper(app, '八年级英语上学期期中练习卷');

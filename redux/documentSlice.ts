@@ -6,6 +6,7 @@ import { assertByteCount } from '@/pdf/limits';
 import type { DocumentFormat, PickedDocument } from '@/pdf/pickDocument';
 import { deleteFiles } from '@/services/deleteFiles';
 import type { AppServices } from '@/services/types';
+import { AppError } from '@/utils/errors';
 
 import { createAppThunk } from './createAppThunk';
 
@@ -53,8 +54,10 @@ export const importDocument = createAppThunk<
   OpenDocument,
   { file: PickedDocument } & Pick<TransferOptions, 'onProgress'>
 >('document/import', async ({ file, onProgress }, { dispatch, extra, signal }) => {
+  const bytes = await readPdf(file, extra, { signal, onProgress });
+  if (signal.aborted) throw new AppError('cancelled', 'The import was aborted');
   const path = `documents/${nanoid()}.pdf`;
-  await extra.fileStore.writeFile(path, await readPdf(file, extra, { signal, onProgress }));
+  await extra.fileStore.writeFile(path, bytes);
   await dispatch(closeDocument());
   return { name: file.name, format: file.format, path };
 });

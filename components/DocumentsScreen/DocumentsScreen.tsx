@@ -2,12 +2,11 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Screen from '@/components/Screen';
-import Button from '@/components/ui/Button';
-import EmptyState from '@/components/ui/EmptyState';
 import { useAppSelector } from '@/hooks/redux';
 import { useServices } from '@/hooks/useServices';
 import { pickDocument, type PickedDocument } from '@/pdf/pickDocument';
 
+import ChooseFileStep from './ChooseFileStep';
 import DocumentFailure from './DocumentFailure';
 import ImportStep from './ImportStep';
 import OpenDocumentStep from './OpenDocumentStep';
@@ -66,20 +65,5 @@ export default function DocumentsScreen() {
       />
     );
   }
-  return (
-    <Screen title={t('documents.title')}>
-      <EmptyState
-        title={t('documents.empty.title')}
-        message={t('documents.empty.message')}
-        icon="file-document-outline"
-        tone="blue"
-      >
-        <Button
-          label={t('documents.chooseFile')}
-          icon="folder-open-outline"
-          onPress={handleChooseFile}
-        />
-      </EmptyState>
-    </Screen>
-  );
+  return <ChooseFileStep onChooseFile={handleChooseFile} />;
 }

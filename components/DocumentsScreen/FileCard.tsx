@@ -10,7 +10,7 @@ import type { PickedDocument } from '@/pdf/pickDocument';
 
 const WORD_TILE = { icon: 'file-word-outline', tone: 'blue' } as const;
 const POWERPOINT_TILE = { icon: 'file-powerpoint-outline', tone: 'amber' } as const;
-const FORMAT_TILES = {
+export const FORMAT_TILES = {
   pdf: { icon: 'file-pdf-box', tone: 'coral' },
   doc: WORD_TILE,
   docx: WORD_TILE,

@@ -94,6 +94,8 @@ const styles = StyleSheet.create({
   image: {
     width: 92,
     height: 130,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.field,
     backgroundColor: colors.mutedSurface,
   },

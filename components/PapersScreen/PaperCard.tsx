@@ -28,18 +28,18 @@ export default function PaperCard({ paper, isCached, onPress }: PaperCardProps) 
         <View style={layout.wrappingRow}>
           <Tag label={t(`common.subjects.${paper.subject}`)} tone={SUBJECT_TONES[paper.subject]} />
           <Tag label={t(`papers.types.${paper.type}`)} />
+          {isCached && (
+            <View style={styles.cacheMark}>
+              <Icon name="check-circle" size={16} color={colors.success} />
+              <AppText variant="caption" color={colors.successText}>
+                {t('papers.saved')}
+              </AppText>
+            </View>
+          )}
         </View>
         <AppText variant="heading">{paper.title}</AppText>
         <AppText variant="secondary">{details.join(' · ')}</AppText>
       </View>
-      {isCached && (
-        <View style={styles.cacheMark}>
-          <Icon name="check-circle" color={colors.success} />
-          <AppText variant="caption" color={colors.successText}>
-            {t('papers.saved')}
-          </AppText>
-        </View>
-      )}
       <Icon name="chevron-right" color={colors.controlBorder} />
     </Card>
   );
@@ -47,5 +47,5 @@ export default function PaperCard({ paper, isCached, onPress }: PaperCardProps) 
 
 const styles = StyleSheet.create({
   summary: { flex: 1, gap: spacing.xs },
-  cacheMark: { alignItems: 'center' },
+  cacheMark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -12,6 +12,7 @@ import Notice from '@/components/ui/Notice';
 import { layout } from '@/components/ui/theme';
 import { useAppSelector } from '@/hooks/redux';
 import { useDraft } from '@/hooks/useDraft';
+import { useStudyGrade } from '@/hooks/useStudyGrade';
 import { selectCachedPapers } from '@/redux/papersSlice';
 
 import PaperCard from './PaperCard';
@@ -35,14 +36,16 @@ const PROBLEM_APPEARANCES = {
 export default function PapersScreen() {
   const { t } = useTranslation();
   const cachedPapers = useAppSelector(selectCachedPapers);
-  const grade = useAppSelector((state) => state.settings.grade ?? undefined);
+  const { grade } = useStudyGrade();
   // A change of the user's grade starts a new filter.
   const { draft: filter, updateDraft: updateFilter } = useDraft<PaperFilter>(
-    `paperFilter:${grade ?? 'none'}`,
+    `paperFilter:${grade}`,
     useMemo(() => ({ grade }), [grade]),
   );
   const { papers, problem, isLoading, loadNextPage, reloadPapers } = usePaperList(filter);
   const [downloadingPaper, setDownloadingPaper] = useState<ExamPaper>();
+  // Leaving cancels the download, so that the paper does not open over another screen.
+  useFocusEffect(useCallback(() => () => setDownloadingPaper(undefined), []));
 
   const recoveryAction =
     problem === 'signedOut'

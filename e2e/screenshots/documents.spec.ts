@@ -1,7 +1,8 @@
-import { openPaper, pickNotesPdf, previewPages, setPaperFilter } from '../support/documents';
+import { openPaper, pickNotesPdf, previewPages } from '../support/documents';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import { completeSignIn } from '../support/signIn';
+import { selectOption } from '../support/study';
 import { saveScreenshot } from './saveScreenshot';
 
 test('documents', async ({ app }) => {
@@ -50,7 +51,7 @@ test('exam papers', async ({ app }) => {
   await app.tapControl(app.t('common.signIn'));
   await completeSignIn(app);
   await app.openRoute('/study/papers');
-  await setPaperFilter(app, app.t('common.grade'), app.t('common.gradeName', { grade: 8 }));
+  await selectOption(app, app.t('common.grade'), app.t('common.gradeName', { grade: 8 }));
   await openPaper(app, '八年级数学上学期单元练习卷');
   await app.page.getByTestId('pdf-page').first().waitFor();
   await saveScreenshot(app, 'paper-default');
@@ -72,7 +73,7 @@ test('exam papers', async ({ app }) => {
   await saveScreenshot(app, 'papers-offline');
 
   await app.setOffline(false);
-  await setPaperFilter(app, app.t('common.subject'), app.t('common.subjects.history'));
+  await selectOption(app, app.t('common.subject'), app.t('common.subjects.history'));
   await app.getText(app.t('papers.noMatch.title')).waitFor();
   await saveScreenshot(app, 'papers-no-match');
 });

@@ -18,12 +18,6 @@ export async function previewDocument(app: AppDriver): Promise<void> {
   await previewPages(app, 1);
 }
 
-/** With Exam Papers open, sets a filter that is not set yet. */
-export async function setPaperFilter(app: AppDriver, label: string, option: string): Promise<void> {
-  await app.tapControl(`${label}: ${app.t('papers.all')}`);
-  await app.tapControl(option, 'radio');
-}
-
 /** With Exam Papers open, opens a listed paper and waits until it can be previewed. */
 export async function openPaper(app: AppDriver, title: string): Promise<void> {
   await app.tapControl(new RegExp(title));

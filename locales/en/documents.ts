@@ -5,7 +5,7 @@ export default {
   changeFile: 'Change',
   closeFile: 'Close this file',
   empty: {
-    title: 'Print a PDF, Word or PowerPoint file',
+    title: 'Print a document',
     message:
       'Pages are rearranged so that you can read them on narrow paper. Up to 50 pages and 20 MB.',
   },
@@ -22,6 +22,11 @@ export default {
   opening: 'Opening the file…',
   failedTitle: 'This file was not opened',
   formats: { pdf: 'PDF', doc: 'Word', docx: 'Word', ppt: 'PowerPoint', pptx: 'PowerPoint' },
+  formatHints: {
+    pdf: 'Opens on this phone, even offline',
+    docx: 'Converted online after you sign in',
+    pptx: 'Converted online; slides print sideways',
+  },
   pageCount_one: '{{count}} page',
   pageCount_other: '{{count}} pages',
   pageName: 'Page {{pageNumber}}',

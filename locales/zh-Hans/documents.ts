@@ -5,7 +5,7 @@ export default {
   changeFile: '更换',
   closeFile: '关闭这个文件',
   empty: {
-    title: '打印 PDF、Word 或 PPT',
+    title: '把文档打印成纸条',
     message: '页面会重新排版，在窄纸条上也看得清。最多 50 页、20 MB。',
   },
   upload: {
@@ -20,6 +20,11 @@ export default {
   opening: '正在打开文件…',
   failedTitle: '文件没有打开',
   formats: { pdf: 'PDF', doc: 'Word', docx: 'Word', ppt: 'PPT', pptx: 'PPT' },
+  formatHints: {
+    pdf: '在手机上打开，没有网络也能用',
+    docx: '登录后在线转换',
+    pptx: '在线转换，幻灯片横向打印',
+  },
   pageCount_one: '{{count}} 页',
   pageCount_other: '{{count}} 页',
   pageName: '第 {{pageNumber}} 页',

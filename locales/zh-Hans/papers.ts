@@ -10,7 +10,7 @@ export default {
   loading: '正在加载试卷…',
   downloading: '正在下载试卷…',
   clearFilters: '清除筛选',
-  noMatch: { title: '没有符合条件的试卷', message: '换个年级、科目、学期或类型试试。' },
+  noMatch: { title: '没有符合条件的试卷', message: '换个筛选条件试试。' },
   noSavedMatch: '已保存的试卷都不符合条件',
   offline: { title: '当前没有网络', notice: '当前没有网络，只显示已保存在手机上的试卷。' },
   unavailable: {

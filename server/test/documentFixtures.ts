@@ -1,10 +1,10 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { strToU8, zipSync, type Zippable } from 'fflate';
-import { createTemporaryDirectory } from './temporaryDirectory.js';
+import { writeTemporaryFiles } from './temporaryFiles.js';
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 const RELATIONSHIPS = `${SCHEMAS}/officeDocument/2006/relationships`;
@@ -81,8 +81,7 @@ export async function createOfficeFile(
       office:version="1.2" office:mimetype="application/vnd.oasis.opendocument.${kind}">
       <office:body><office:${kind}>${kind === 'text' ? paragraph : slide}</office:${kind}></office:body>
     </office:document>`;
-  const directory = await createTemporaryDirectory();
-  await writeFile(path.join(directory, 'fixture.xml'), source);
+  const directory = await writeTemporaryFiles({ 'fixture.xml': source });
   const profileArgument = `-env:UserInstallation=file://${directory}/profile`;
   await promisify(execFile)('soffice', [profileArgument, '--convert-to', format, 'fixture.xml'], {
     cwd: directory,

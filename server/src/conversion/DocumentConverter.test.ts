@@ -2,7 +2,7 @@ import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createDocx, createPagesBody } from '../../test/documentFixtures.js';
-import { createTemporaryDirectory } from '../../test/temporaryDirectory.js';
+import { writeTemporaryFiles } from '../../test/temporaryFiles.js';
 import { DocumentConverter, type DocumentConverterOptions } from './DocumentConverter.js';
 
 const file = new File([new Uint8Array(createDocx(createPagesBody(1)))], 'lesson.docx');
@@ -13,7 +13,7 @@ async function createScriptConverter(
   script: string,
   options: Partial<DocumentConverterOptions> = {},
 ) {
-  const directory = await createTemporaryDirectory();
+  const directory = await writeTemporaryFiles({});
   const scriptPath = path.join(directory, 'soffice');
   const reportPath = path.join(directory, 'report');
   const temporaryDirectory = path.join(directory, 'jobs');

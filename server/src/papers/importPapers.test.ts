@@ -1,9 +1,8 @@
-import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { beforeEach, expect, test } from 'vitest';
 import { createPdf } from '../../test/documentFixtures.js';
 import { setUpDatabase } from '../../test/harness.js';
-import { createTemporaryDirectory } from '../../test/temporaryDirectory.js';
+import { writeTemporaryFiles, type FileContents } from '../../test/temporaryFiles.js';
 import { papers } from '../db/schema/papers.js';
 import { MAX_DOCUMENT_BYTE_COUNT } from '../pdfFiles.js';
 import { importPapers } from './importPapers.js';
@@ -14,17 +13,14 @@ const FIELDS = { grade: 3, subject: 'math', term: '1', type: 'final', title: '�
 
 /** Imports a manifest, saved with a byte order mark, that has one entry for each argument. */
 async function importEntries(...entries: { pdf: Buffer; [field: string]: unknown }[]) {
-  const directory = await createTemporaryDirectory();
-  const manifest = await Promise.all(
-    entries.map(async ({ pdf, ...fields }, index) => {
-      const file = `试卷 ${index}.pdf`;
-      await writeFile(path.join(directory, file), pdf);
-      return { id: `p${index}`, ...FIELDS, file, ...fields };
-    }),
-  );
-  const manifestPath = path.join(directory, 'manifest.json');
-  await writeFile(manifestPath, `\uFEFF${JSON.stringify(manifest)}`);
-  return importPapers(database, manifestPath);
+  const files: FileContents = {};
+  const manifest = entries.map(({ pdf, ...fields }, index) => {
+    const file = `试卷 ${index}.pdf`;
+    files[file] = pdf;
+    return { id: `p${index}`, ...FIELDS, file, ...fields };
+  });
+  files['manifest.json'] = `\uFEFF${JSON.stringify(manifest)}`;
+  return importPapers(database, path.join(await writeTemporaryFiles(files), 'manifest.json'));
 }
 
 const pdf = await createPdf(4);

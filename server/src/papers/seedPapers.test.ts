@@ -1,9 +1,7 @@
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
 import { eq } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import { setUpDatabase } from '../../test/harness.js';
-import { createTemporaryDirectory } from '../../test/temporaryDirectory.js';
+import { writeTemporaryFiles } from '../../test/temporaryFiles.js';
 import { papers } from '../db/schema/papers.js';
 import { seedPapers } from './seedPapers.js';
 
@@ -20,8 +18,7 @@ const QUESTION = {
 };
 
 async function seedOneQuestion(): Promise<void> {
-  const directory = await createTemporaryDirectory();
-  await writeFile(path.join(directory, 'math.jsonl'), JSON.stringify(QUESTION));
+  const directory = await writeTemporaryFiles({ 'math.jsonl': JSON.stringify(QUESTION) });
   await seedPapers(database, directory);
 }
 

@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
@@ -13,7 +12,7 @@ import {
   readPdfPages,
 } from '../../../test/documentFixtures.js';
 import { readError, setUpServer, startServer } from '../../../test/harness.js';
-import { createTemporaryDirectory } from '../../../test/temporaryDirectory.js';
+import { writeTemporaryFiles } from '../../../test/temporaryFiles.js';
 import { DocumentConverter } from '../../conversion/DocumentConverter.js';
 import { MAX_DOCUMENT_BYTE_COUNT } from '../../pdfFiles.js';
 
@@ -186,8 +185,8 @@ describe('linked content', () => {
   });
 
   test('embeds no local file that a document links to', async () => {
-    const imagePath = path.join(await createTemporaryDirectory(), 'image.svg');
-    await writeFile(imagePath, PRIVATE_IMAGE);
+    const directory = await writeTemporaryFiles({ 'image.svg': PRIVATE_IMAGE });
+    const imagePath = path.join(directory, 'image.svg');
     const file = createDocxWithLinkedImage(pathToFileURL(imagePath).href);
     expect((await readPages(await uploadFile(file))).join('')).not.toContain('private');
   });
