@@ -40,7 +40,7 @@ test('a call that is aborted while it waits captures nothing', async () => {
   const { captureView, captureDocument } = createCapturer();
   const controller = new AbortController();
 
-  const result = captureDocument([createTextView('a')], controller.signal);
+  const result = captureDocument([createTextView('a')], { signal: controller.signal });
   controller.abort();
 
   await expect(result).rejects.toMatchObject({ code: 'cancelled' });

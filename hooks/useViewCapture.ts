@@ -1,6 +1,15 @@
 import { Mutex } from 'async-mutex';
-import { createContext, useCallback, useContext, useMemo } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 
+import type { RenderOptions } from '@/raster/renderStrip';
 import type { FileStore } from '@/services/types';
 import type { PictureBlock, StripBlock, StripDocument } from '@/types/strip';
 import type { CapturableBlock, ViewNode } from '@/types/view';
@@ -36,7 +45,10 @@ export function createDocumentCapturer(captureView: CaptureView, fileStore: File
     return { type: 'image', binarizationMode: 'threshold', uri, crop: CONTENT_CROP };
   }, CACHED_CAPTURE_COUNT);
 
-  return (blocks: CapturableBlock[], signal?: AbortSignal): Promise<StripDocument> =>
+  return (
+    blocks: CapturableBlock[],
+    { signal, onProgress }: RenderOptions = {},
+  ): Promise<StripDocument> =>
     mutex.runExclusive(async () => {
       const stripBlocks: StripBlock[] = [];
       for (const block of blocks) {
@@ -44,12 +56,13 @@ export function createDocumentCapturer(captureView: CaptureView, fileStore: File
         stripBlocks.push(
           block.type === 'view' ? await capturePicture(JSON.stringify(block.node)) : block,
         );
+        onProgress?.(stripBlocks.length / blocks.length);
       }
       return { blocks: stripBlocks };
     });
 }
 
-/** Returns `captureDocument(blocks, signal?)`. Its cache lasts as long as the component. */
+/** Returns `captureDocument(blocks, options?)`. Its cache lasts as long as the component. */
 export function useViewCapture() {
   const captureView = useContext(ViewCaptureContext);
   const { fileStore } = useServices();
@@ -60,20 +73,31 @@ export function useViewCapture() {
 
 /**
  * Captures memoized `blocks` whenever they change. `document` lags behind while a capture runs, so
- * print the result of `captureCurrentDocument`.
+ * print the result of `captureCurrentDocument`, which is cancelled when the component unmounts.
  */
 export function useCapturedDocument(blocks: CapturableBlock[]) {
   const captureDocument = useViewCapture();
-  const captureCurrentDocument = useCallback(
-    (signal?: AbortSignal) => captureDocument(blocks, signal),
-    [captureDocument, blocks],
+  const [progress, setProgress] = useState(0);
+  const unmountSignalRef = useRef<AbortSignal>(undefined);
+  const { value, error, isLoading, reloadValue } = useAsyncValue(
+    useCallback(
+      (signal) => captureDocument(blocks, { signal, onProgress: setProgress }),
+      [captureDocument, blocks],
+    ),
   );
-  const { value, error, isLoading, reloadValue } = useAsyncValue(captureCurrentDocument);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    unmountSignalRef.current = controller.signal;
+    return () => controller.abort();
+  }, []);
+
   return {
     document: value,
     error,
     isCapturing: isLoading,
     retryCapture: reloadValue,
-    captureCurrentDocument,
+    progress,
+    captureCurrentDocument: () => captureDocument(blocks, { signal: unmountSignalRef.current }),
   };
 }

@@ -7,7 +7,9 @@ import Screen from '@/components/Screen';
 import { useTemplateContext } from '@/components/Template/useTemplateContext';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
+import ProgressBar from '@/components/ui/ProgressBar';
 import { layout } from '@/components/ui/theme';
+import { useAsyncAction } from '@/components/ui/useAsyncAction';
 import CapturedStrip from '@/components/ViewCapture/CapturedStrip';
 import type { SavedTemplate } from '@/db/schema';
 import { useDraft } from '@/hooks/useDraft';
@@ -25,6 +27,8 @@ import ResetButton from './ResetButton';
 import SaveButton from './SaveButton';
 
 const BLANK_VALUES: FieldValues = {};
+/** Fewer views are captured too quickly for a progress bar to be useful. */
+const MIN_PROGRESS_VIEW_COUNT = 6;
 
 interface TemplateEditorScreenProps {
   kind: TemplateKind;
@@ -51,6 +55,7 @@ export default function TemplateEditorScreen({ kind, savedTemplate }: TemplateEd
   const examples = getExampleValues(kind, context);
   const blocks = useMemo(() => buildDisplayedBlocks(kind, draft, context), [kind, draft, context]);
   const capture = useCapturedDocument(blocks);
+  const viewCount = blocks.filter(({ type }) => type === 'view').length;
 
   function getFieldErrorMessage(key: FieldKey) {
     const error = errors[key];
@@ -80,21 +85,28 @@ export default function TemplateEditorScreen({ kind, savedTemplate }: TemplateEd
     setIsSubmitted(false);
   }
 
+  const preview = useAsyncAction(handlePreview);
   const footer = (
-    <View style={layout.row}>
-      <SaveButton
-        kind={kind}
-        values={draft}
-        savedTemplate={savedTemplate}
-        onDraftSaved={resetDraft}
-      />
-      <Button
-        label={t('common.preview')}
-        icon="eye-outline"
-        onPress={handlePreview}
-        style={layout.fill}
-      />
-    </View>
+    <>
+      {preview.isRunning && viewCount >= MIN_PROGRESS_VIEW_COUNT && (
+        <ProgressBar label={t('preview.rendering')} progress={capture.progress} />
+      )}
+      <View style={layout.row}>
+        <SaveButton
+          kind={kind}
+          values={draft}
+          savedTemplate={savedTemplate}
+          onDraftSaved={resetDraft}
+        />
+        <Button
+          label={t('common.preview')}
+          icon="eye-outline"
+          isBusy={preview.isRunning}
+          onPress={preview.runAction}
+          style={layout.fill}
+        />
+      </View>
+    </>
   );
 
   return (

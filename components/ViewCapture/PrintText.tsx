@@ -19,6 +19,8 @@ const OVERPRINT_OFFSETS = [
   { x: 0, y: -0.02 },
   { x: 0.036, y: -0.02 },
 ];
+/** Below this size, a vertical offset closes the gaps between the strokes of Chinese characters. */
+const MIN_VERTICAL_OVERPRINT_SIZE = 34;
 const BOLD_LETTER_SPACING_EM = 0.02;
 
 function renderRuns(text: string) {
@@ -49,6 +51,9 @@ export default function PrintText({ node }: { node: TextNode }) {
     textAlign: node.align,
     includeFontPadding: false,
   };
+  const offsets = OVERPRINT_OFFSETS.filter(
+    ({ y }) => y === 0 || size >= MIN_VERTICAL_OVERPRINT_SIZE,
+  );
   const runs = renderRuns(node.text);
 
   return (
@@ -57,7 +62,7 @@ export default function PrintText({ node }: { node: TextNode }) {
         {runs}
       </Text>
       {isOverprinted &&
-        OVERPRINT_OFFSETS.map(({ x, y }, index) => (
+        offsets.map(({ x, y }, index) => (
           <Text
             key={index}
             allowFontScaling={false}

@@ -19,6 +19,7 @@ import {
   FLEXIBLE,
 } from '../nodes';
 import { createDashedRule, createDoubleFrame } from '../ornaments';
+import { estimateTextWidth } from '../textSize';
 
 const DETAIL_ICONS = [
   ['phone', 'phone'],
@@ -27,10 +28,19 @@ const DETAIL_ICONS = [
   ['address', 'map-marker'],
 ] as const;
 
+/** In em: the narrowest line on which a design sets a detail. */
+const DETAIL_WIDTH = 15;
+
+/** Breaks an address that needs two lines at its @ sign instead of inside a word. */
+function wrapEmail(email: string): string {
+  return estimateTextWidth(email) > DETAIL_WIDTH ? email.replace('@', '\n@') : email;
+}
+
 function listDetails(contact: Contact) {
-  return DETAIL_ICONS.map(([key, icon]) => ({ icon, text: contact[key] })).filter(
-    ({ text }) => text !== '',
-  );
+  return DETAIL_ICONS.map(([key, icon]) => ({
+    icon,
+    text: key === 'email' ? wrapEmail(contact.email) : contact[key],
+  })).filter(({ text }) => text !== '');
 }
 
 function hasDetails(contact: Contact): boolean {

@@ -97,6 +97,15 @@ test('a free period keeps the later lessons in their rows', () => {
   expect(listStripTexts({ blocks }).filter(Boolean).slice(5)).toEqual(['1', 'Art', '2', '3', 'PE']);
 });
 
+test.each([
+  ['short words stay upright', 'Art\tPE\tMath\t语文\t12', 'table'],
+  ['long numbers turn sideways', Array(5).fill('1234567890').join('\t'), 'drawing'],
+])('five table columns of %s', (_name, cells, expectedType) => {
+  expect(buildStripBlocks('table', { cells, columnCount: '5' })).toMatchObject([
+    { type: expectedType },
+  ]);
+});
+
 test('a daily planner continues past midnight', () => {
   const blocks = buildStripBlocks('dailyPlanner', { startHour: '23', hourCount: '2' });
 

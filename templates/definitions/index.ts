@@ -8,10 +8,11 @@ import { bookmark, coupon, giftTag } from './gifts';
 import { label } from './label';
 import { dottedPaper, linedPaper, squaredPaper, staffPaper } from './paper';
 import { calendar, dailyPlanner, weeklyPlanner } from './planners';
+import { shoppingList } from './shoppingList';
 import { sticky } from './sticky';
 import { table, timetable } from './tables';
 import { nameTags, priceTag, useByLabel } from './tags';
-import { shoppingList, todo } from './todo';
+import { todo } from './todo';
 import { countdown, habitTracker, rewardChart } from './trackers';
 
 export const TEMPLATES: Record<TemplateKind, TemplateDefinition> = {

@@ -65,7 +65,7 @@ export const linedPaper = defineTemplate({
       if (ruling === 'fourLine') {
         const groupOffsets = listOffsets(
           height,
-          4.5 * FOUR_LINE_PITCH,
+          5 * FOUR_LINE_PITCH,
           3 * FOUR_LINE_PITCH + LINE_WIDTH,
         );
         // The third line is the baseline, and is twice as thick.

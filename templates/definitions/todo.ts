@@ -1,9 +1,14 @@
-import type { FieldErrors } from '@/types/template';
-import type { PrintFont } from '@/types/styledText';
 import type { ViewNode } from '@/types/view';
 
+import {
+  appendBlankRows,
+  blankRowCountField,
+  CHECKBOX,
+  createItemRow,
+  findListErrors,
+} from '../checklist';
 import { defineTemplate } from '../defineTemplate';
-import { createKeyField, createListField, createNumberField, createTextField } from '../fields';
+import { createKeyField, createListField, createTextField } from '../fields';
 import {
   BLACK_FILL,
   createBox,
@@ -16,7 +21,6 @@ import {
   createText,
   createViewBlock,
   FLEXIBLE,
-  type Child,
 } from '../nodes';
 import { createDashedRule, createPath, createWave, createZigzag } from '../ornaments';
 
@@ -27,18 +31,8 @@ interface TodoList {
   totalLabel: string;
 }
 
-const CHECKBOX = createSquare(24, { borderWidth: 2, borderRadius: 4 });
 const CLIP_OUTLINE =
   'M0 46V30q0 -12 12 -12H42a18 18 0 0 1 36 0H108q12 0 12 12V46ZM53 18a7 7 0 0 0 14 0a7 7 0 0 0 -14 0';
-
-function createItemRow(leading: Child, item: string, font: PrintFont, trailing?: Child) {
-  return createRow(
-    { minHeight: 52, gap: 12, paddingVertical: 8 },
-    leading,
-    createBox(FLEXIBLE, createText(item, { font, lineHeight: 1.3 })),
-    trailing,
-  );
-}
 
 const DESIGNS = {
   checklist: ({ title, items }) =>
@@ -155,25 +149,9 @@ const DESIGNS = {
     ),
 } satisfies Record<string, (list: TodoList) => ViewNode>;
 
-const titleField = createTextField({ maxLength: 40 });
-const blankRowCountField = createNumberField({ min: 0, max: 20, defaultValue: 0 });
-
-interface ListValues {
-  items: string[][];
-  blankRowCount: number;
-}
-
-function findListErrors({ items, blankRowCount }: ListValues): FieldErrors {
-  return items.length + blankRowCount === 0 ? { items: { code: 'emptyList' } } : {};
-}
-
-function appendBlankRows({ items, blankRowCount }: ListValues): string[][] {
-  return [...items, ...Array.from({ length: blankRowCount }, () => [''])];
-}
-
 export const todo = defineTemplate({
   fields: {
-    title: titleField,
+    title: createTextField({ maxLength: 40 }),
     items: createListField({ maxLength: 80, maxRowCount: 40 }),
     blankRowCount: blankRowCountField,
     design: createKeyField(DESIGNS),
@@ -188,46 +166,4 @@ export const todo = defineTemplate({
       }),
     ),
   ],
-});
-
-export const shoppingList = defineTemplate({
-  fields: {
-    title: titleField,
-    items: createListField({
-      maxLength: 40,
-      maxRowCount: 40,
-      getColumnLabels: ({ t }) => [t('templates.columns.item'), t('templates.columns.quantity')],
-    }),
-    blankRowCount: blankRowCountField,
-  },
-  findErrors: findListErrors,
-  buildBlocks(values, { t }) {
-    const header = createRow(
-      { gap: 12, paddingBottom: 10, borderBottomWidth: 4 },
-      createSquare(
-        56,
-        { ...BLACK_FILL, borderRadius: 14 },
-        createIcon('cart', 36, { isInverted: true }),
-      ),
-      createHeadline(values.title || t('tools.names.shoppingList'), 288, 36, {
-        align: 'left',
-        style: FLEXIBLE,
-      }),
-    );
-    const rows = appendBlankRows(values).flatMap(([item, quantity = '']) => [
-      createItemRow(
-        CHECKBOX,
-        item,
-        'sans',
-        createText(quantity, {
-          size: 22,
-          isBold: true,
-          align: 'right',
-          style: { maxWidth: 140, marginRight: 2 },
-        }),
-      ),
-      createDashedRule(),
-    ]);
-    return [createViewBlock(createBox({}, header, ...rows))];
-  },
 });
