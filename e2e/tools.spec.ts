@@ -76,8 +76,13 @@ function previewTool(app: AppDriver, id: ToolId): Promise<void> {
   }
 }
 
-async function returnToTools({ page }: AppDriver): Promise<void> {
-  while (new URL(page.url()).pathname !== '/tools') await page.goBack();
+async function returnToTools(app: AppDriver): Promise<void> {
+  const backButton = app.getControl('Back');
+  while (await backButton.isVisible()) {
+    const previousUrl = app.page.url();
+    await backButton.click();
+    await expect(app.page).not.toHaveURL(previousUrl);
+  }
 }
 
 test('the catalogue has at least 36 tools with routes of their own', () => {

@@ -53,7 +53,7 @@ function TemplateThumbnail({ kind, values, design, height, tone }: TemplateThumb
 
   return (
     <View aria-hidden style={[styles.tile, { height, backgroundColor: tones[tone].surface }]}>
-      <Paper hasTopEdge={false} style={styles.paper}>
+      <Paper style={styles.paper}>
         <View
           onLayout={({ nativeEvent }) => setScale(nativeEvent.layout.width / STRIP_WIDTH_DOTS)}
           style={[
@@ -86,6 +86,7 @@ export default memo(TemplateThumbnail);
 const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
+    justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.field,
     pointerEvents: 'none',
@@ -96,7 +97,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: STRIP_WIDTH_DOTS,
     padding: STRIP_MARGIN_DOTS,
-    paddingTop: 2 * STRIP_MARGIN_DOTS,
     transformOrigin: 'left top',
   },
   bitmap: { marginHorizontal: -STRIP_MARGIN_DOTS },

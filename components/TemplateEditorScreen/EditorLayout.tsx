@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import Tag from '@/components/ui/Tag';
-import { colors, layout, spacing } from '@/components/ui/theme';
+import { colors, layout, radii, shadows, spacing } from '@/components/ui/theme';
 
 /** Below this height, as on a small phone with its keyboard open, the form takes all the space. */
 const MIN_SPLIT_HEIGHT = 300;
@@ -32,18 +32,30 @@ export default function EditorLayout({ strip, isExample, children }: EditorLayou
           </View>
         )}
       </View>
-      <ScrollView contentContainerStyle={layout.screenContent} keyboardShouldPersistTaps="handled">
-        {children}
-      </ScrollView>
+      <View style={styles.formPane}>
+        <ScrollView
+          contentContainerStyle={layout.screenContent}
+          keyboardShouldPersistTaps="handled"
+        >
+          {children}
+        </ScrollView>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stripPane: {
-    height: '42%',
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.controlBorder,
+  stripPane: { height: '42%' },
+  formPane: {
+    flex: 1,
+    // Fills the rounded corners of the footer.
+    marginBottom: -radii.sheet,
+    paddingTop: spacing.xs,
+    paddingBottom: radii.sheet,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
   },
   hidden: { display: 'none' },
   stripContent: {

@@ -132,9 +132,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.md,
-    // On iOS a multiline input ignores paddingVertical at the top.
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
+    paddingVertical: spacing.md,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.field,

@@ -53,7 +53,7 @@ export default function SaveButton({ kind, values, savedTemplate, onDraftSaved }
     <>
       <Button
         label={t('common.save')}
-        icon="folder-star-outline"
+        icon="content-save-outline"
         variant="secondary"
         onPress={() => setIsOpen(true)}
         style={styles.button}

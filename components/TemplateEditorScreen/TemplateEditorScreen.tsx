@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import Screen from '@/components/Screen';
 import { useTemplateContext } from '@/components/Template/useTemplateContext';
 import Button from '@/components/ui/Button';
-import Card from '@/components/ui/Card';
 import ProgressBar from '@/components/ui/ProgressBar';
 import { layout } from '@/components/ui/theme';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
@@ -115,23 +114,20 @@ export default function TemplateEditorScreen({ kind, savedTemplate }: TemplateEd
         strip={<CapturedStrip capture={capture} />}
         isExample={invalidField !== undefined}
       >
-        <Card>
-          {fields.map((field) => (
-            <FieldControl
-              key={field.key}
-              kind={kind}
-              field={field}
-              values={draft}
-              placeholder={examples[field.key]}
-              error={
-                isSubmitted || draft[field.key]?.trim()
-                  ? getFieldErrorMessage(field.key)
-                  : undefined
-              }
-              onChange={(value) => updateDraft({ [field.key]: value })}
-            />
-          ))}
-        </Card>
+        {fields.map((field) => (
+          <FieldControl
+            key={field.key}
+            kind={kind}
+            field={field}
+            values={draft}
+            placeholder={examples[field.key]}
+            error={
+              isSubmitted || draft[field.key]?.trim() ? getFieldErrorMessage(field.key) : undefined
+            }
+            onChange={(value) => updateDraft({ [field.key]: value })}
+          />
+        ))}
+
         {fields.some(({ key }) => (draft[key] ?? '') !== (initialValues[key] ?? '')) && (
           <ResetButton isSaved={savedTemplate !== undefined} onReset={handleReset} />
         )}

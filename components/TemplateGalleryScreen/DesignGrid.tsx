@@ -13,9 +13,9 @@ import TileGrid from './TileGrid';
 
 const THUMBNAIL_STYLES: Record<GalleryKind, { height: number; tone: Tone }> = {
   label: { height: 96, tone: 'green' },
-  sticky: { height: 120, tone: 'amber' },
-  todo: { height: 150, tone: 'blue' },
-  card: { height: 170, tone: 'violet' },
+  sticky: { height: 124, tone: 'amber' },
+  todo: { height: 136, tone: 'blue' },
+  card: { height: 152, tone: 'violet' },
 };
 
 export default function DesignGrid({ kind }: { kind: GalleryKind }) {

@@ -42,7 +42,7 @@ export default function SavedTemplateGrid({ onBrowse }: { onBrowse: () => void }
             <TemplateThumbnail
               kind={template.kind}
               values={template.fields}
-              height={132}
+              height={152}
               tone="coral"
             />
           ),

@@ -1,6 +1,6 @@
 export default {
   label: { labels: '燕麦片', caption: '阴凉干燥处保存' },
-  sticky: { title: '加油！', message: '午饭在冰箱里，记得热一下。晚上六点见。', signature: '妈妈' },
+  sticky: { title: '加油！', message: '午饭在冰箱里，\n我们晚上六点见。', signature: '妈妈' },
   todo: { title: '放学以后', items: '完成数学练习\n阅读二十分钟\n整理书包' },
   card: {
     name: '林晓雨',
