@@ -102,7 +102,7 @@ describe('limits', () => {
       method: 'POST',
       token,
       headers: { 'Content-Type': 'multipart/form-data; boundary=x' },
-      duplex: 'half',
+      duplex: 'half' as const,
       body: new ReadableStream({
         start(controller) {
           controller.enqueue(new Uint8Array(MAX_DOCUMENT_BYTE_COUNT + 20_000));
