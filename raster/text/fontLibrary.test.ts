@@ -8,7 +8,7 @@ const CONTENT_DIRECTORY = 'assets/content';
 
 test.each(PRINT_FONTS)('%s has glyphs for symbols, emoji, IPA and pinyin', async (font) => {
   const { fonts } = await rasterContextPromise;
-  const text = '☐☑✓✗①⑳★✂→≤⩾℃😀👨‍👩‍👧❤️ˈəʃθŋːǖǘǚǜńňǹāīūēō︐︒︑︵︶︽︾﹁﹂﹃﹄︻︼︱︙';
+  const text = '☐☑✓✗①⑳★✂→≤⩾℃𝑥😀👨‍👩‍👧❤️ˈəʃθŋːǖǘǚǜńňǹāīūēō︐︒︑︵︶︽︾﹁﹂﹃﹄︻︼︱︙';
   expect((await fonts.loadFonts(font, text)).missingCharacters).toEqual([]);
 });
 

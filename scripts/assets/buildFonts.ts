@@ -54,7 +54,8 @@ export async function buildFonts(): Promise<void> {
     getEucCharacters('gb2312', 0xf7) +
     getEucCharacters('euc-jp', 0xcf) + // JIS level 1
     (await readContentCharacters());
-  const symbols = getCharacters(0x2000, 0x2bff);
+  // The second range holds the italic letters of equations pasted from Word.
+  const symbols = getCharacters(0x2000, 0x2bff) + getCharacters(0x1d434, 0x1d467);
   const google = '@expo-google-fonts';
 
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
