@@ -28,7 +28,8 @@ function GlossaryRow({ note, term, kana, romaji, meaning, isUnmatched }: Glossar
         <AppText variant="title" selectable>
           {term}
         </AppText>
-        <AppText variant="secondary">{kana === '' ? romaji : `${kana} · ${romaji}`}</AppText>
+        {kana !== '' && <AppText variant="secondary">{kana}</AppText>}
+        <AppText variant="secondary">{romaji}</AppText>
       </View>
       <AppText>{meaning}</AppText>
     </View>

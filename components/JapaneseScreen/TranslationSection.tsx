@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,7 +15,7 @@ import TextField from '@/components/ui/TextField';
 import { layout } from '@/components/ui/theme';
 import { useDraft } from '@/hooks/useDraft';
 import { buildGlossaryStrip } from '@/stripBuilders/study/buildJapaneseStrips';
-import { DIRECTIONS, type Direction } from '@/study/japanese/glossaryLookup';
+import { DIRECTIONS, prepareIndex, type Direction } from '@/study/japanese/glossaryLookup';
 import {
   detectDirection,
   MAX_TRANSLATION_LENGTH,
@@ -45,6 +45,12 @@ export default function TranslationSection({ title, sectionControl }: SectionPro
     [text, isTooLong, direction, t],
   );
   const document = lines.length > 0 ? buildGlossaryStrip(lines, { title: text }) : null;
+
+  useEffect(() => {
+    // One task per index, so that input is handled between them.
+    const timeoutIds = DIRECTIONS.map((value) => setTimeout(() => prepareIndex(value)));
+    return () => timeoutIds.forEach((timeoutId) => clearTimeout(timeoutId));
+  }, []);
 
   return (
     <Screen

@@ -12,7 +12,7 @@ export default {
     division: 'Division',
   },
   form: 'Form',
-  forms: { standard: 'Standard', missingOperand: 'Fill the gap', column: 'Columns' },
+  forms: { standard: 'Standard', missingOperand: 'Blanks', column: 'Columns' },
   problemCount: 'Problems',
   regrouping: 'Carrying and borrowing',
   regroupingModes: { mixed: 'Mixed', with: 'With', without: 'Without' },

@@ -6,7 +6,7 @@ export default {
   progress: '{{learnedCount}} of {{wordCount}} learned',
   dailyQuota: 'Words a day',
   today: 'Today’s list · {{learnedCount}}/{{wordCount}}',
-  markAll: 'Mark all learned',
+  markAll: 'All learned',
   dayFinished: 'That’s every word for today. Well done!',
   bookFinished: 'You finished this book',
   bookFinishedHint: 'Tap Change to start the next one.',

@@ -51,3 +51,16 @@ it('fits the recitation form of every classical text between the margins', () =>
 
   expect(strips.flatMap(listClippedShapes)).toEqual([]);
 });
+
+it.each([
+  ['浣溪沙（身向云山那畔行）', '浣溪沙'],
+  ['悯农（其二）', '悯农（其二）'],
+])('prints the title %s as %s', (title, expected) => {
+  const text = {
+    ...loadClassicalTexts()[0],
+    title,
+    paragraphs: ['身向云山那畔行，北风吹断马嘶声。'],
+  };
+
+  expect(listStripTexts(buildClassicalTextStrip(text, 'firstCharacters'))[0]).toBe(expected);
+});

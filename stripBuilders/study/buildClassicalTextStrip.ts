@@ -91,10 +91,17 @@ function buildRecitationBlocks(
     });
 }
 
+/** Omits a parenthesized first line, as in 浣溪沙（身向云山那畔行）, which would reveal the blanks. */
+function formatTitle({ title, paragraphs }: ClassicalText): string {
+  return title.replace(/（(.+)）$/, (suffix, line: string) =>
+    paragraphs.join('').includes(line) ? '' : suffix,
+  );
+}
+
 export function buildClassicalTextStrip(text: ClassicalText, mode: RecitationMode): StripDocument {
   return {
     blocks: [
-      { type: 'text', text: text.title, font: 'song', size: 32, align: 'center' },
+      { type: 'text', text: formatTitle(text), font: 'song', size: 32, align: 'center' },
       { type: 'text', text: formatAttribution(text), size: 20, align: 'center' },
       createSpacer(8),
       ...(mode === 'whole' ? buildWholeTextBlocks(text) : buildRecitationBlocks(text, mode)),

@@ -1,14 +1,18 @@
 import type { GlossaryLine } from '@/study/japanese/glossaryLines';
 import type { KanaCell, KanaRows } from '@/study/japanese/kana';
 import type { StripBlock, StripDocument, TableBlock } from '@/types/strip';
-import type { StyledText } from '@/types/styledText';
+import type { StyledText, TextRun } from '@/types/styledText';
 
 import {
   buildHeadingBlocks,
   buildListBlocks,
+  CAPTION_SIZE,
   createSpacer,
   type StripHeading,
 } from './commonBlocks';
+
+/** A term and its kana share one line with the romaji up to this combined length. */
+const MAX_INLINE_CHARACTER_COUNT = 9;
 
 function createKanaCell(cell: KanaCell | null): StyledText {
   if (!cell) return { text: '' };
@@ -42,14 +46,19 @@ export function buildKanaStrip(charts: KanaRows[], heading: StripHeading): Strip
 }
 
 function buildLineBlocks({ note, term, kana, romaji, meaning }: GlossaryLine): StripBlock[] {
-  const texts: StyledText[] = [
-    { text: note, size: 20 },
-    { text: term, font: 'kai', size: 32, lineHeight: 1.25 },
-    { text: kana, font: 'kai', size: 22, lineHeight: 1.25 },
+  const headwordParts: TextRun[] = [
+    { text: term, font: 'kai', size: 32 },
+    { text: kana, font: 'kai', size: 22 },
     { text: romaji, size: 20 },
-    { text: meaning, lineHeight: 1.3 },
   ];
-  return texts.filter(({ text }) => text !== '').map((text) => ({ type: 'text', ...text }));
+  const runs = headwordParts.filter(({ text }) => text !== '');
+  const headwordLines: StyledText[] =
+    term.length + kana.length <= MAX_INLINE_CHARACTER_COUNT
+      ? [{ text: runs.map((run) => ({ ...run, text: `${run.text} ` })) }]
+      : runs;
+  return [{ text: note, size: CAPTION_SIZE }, ...headwordLines, { text: meaning }]
+    .filter(({ text }) => text !== '')
+    .map((line) => ({ type: 'text', lineHeight: 1.3, ...line }));
 }
 
 /** A phrase list, or the words of a translation. */

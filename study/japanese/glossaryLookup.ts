@@ -69,6 +69,11 @@ function getIndex(direction: Direction): GlossaryIndex {
   return (indexCache[direction] ??= buildIndex(direction));
 }
 
+/** Builds the index that the first lookup in `direction` would otherwise wait for. */
+export function prepareIndex(direction: Direction): void {
+  getIndex(direction);
+}
+
 function findJapaneseForm(
   word: string,
   entryMap: EntryMap,
