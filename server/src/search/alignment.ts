@@ -8,9 +8,21 @@ const MAX_RUN_COUNT = 50;
 const SUBSTITUTION_COST = 0.1;
 const INSERTION_COST = 0.25;
 
+/** Characters that recognition confuses with each other. */
+const HOMOGLYPHS: Record<string, string> = {
+  '×': 'x',
+  z: 'x',
+  十: '+',
+  一: '-',
+  二: '=',
+  '≤': '<',
+  '≥': '>',
+};
+const HOMOGLYPH_PATTERN = new RegExp(Object.keys(HOMOGLYPHS).join('|'), 'g');
+
 export interface AlignableText {
   normalizedText: string;
-  /** `normalizedText` without spaces and with x for ×, since recognition confuses both. */
+  /** `normalizedText` with homoglyphs folded, and without spaces, which recognition misplaces. */
   characters: string;
   /** Element i is the width of the first i characters. */
   cumulativeWidths: number[];
@@ -59,7 +71,9 @@ function hashSeed(characters: string, start: number): number {
 }
 
 export function prepareText(normalizedText: string): AlignableText {
-  const characters = normalizedText.replaceAll(' ', '').replaceAll('×', 'x');
+  const characters = normalizedText
+    .replaceAll(' ', '')
+    .replace(HOMOGLYPH_PATTERN, (character) => HOMOGLYPHS[character] ?? character);
   const cumulativeWidths = [0];
   for (let index = 0, width = 0; index < characters.length; index++) {
     width += getCharacterWidth(characters.charCodeAt(index));

@@ -5,10 +5,10 @@ import type { Subject } from '../subjects.js';
 const MAX_TERM_COUNT = 64;
 const MAX_POSTING_COUNT = 10_000;
 const MIN_TERM_COUNT = 3;
-const MAX_CANDIDATE_COUNT = 40;
+const MAX_CANDIDATE_COUNT = 50;
 // Beyond the first few, a candidate needs this share of the best candidate's weight.
-const MIN_CANDIDATE_COUNT = 8;
-const MIN_RELATIVE_WEIGHT = 0.25;
+const MIN_CANDIDATE_COUNT = 12;
+const MIN_RELATIVE_WEIGHT = 0.2;
 
 export interface Candidate {
   id: string;

@@ -4,6 +4,7 @@ import { normalizeText } from './normalizeText.js';
 it.each([
   ['full-width characters', '３＋Ｘ＝５', '3+x=5'],
   ['a question number and score', '12、（本小题满分5分）解方程', '解方程'],
+  ['a misread score', '7 (未小是满分8分) 解方程', '解方程'],
   ['an English number and score', 'Q3. [2 pts] Find x.', 'find x'],
   ['a leading decimal', '1.25的倒数', '1.25的倒数'],
   ['a leading list of numbers', '3、5、7的和', '3 5 7的和'],

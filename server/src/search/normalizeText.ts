@@ -3,7 +3,7 @@ import { replaceLatexCommands } from './latex.js';
 const QUESTION_NUMBER_PATTERN = /^\s*(?:q|question |第)?\d{1,3} ?(?:\.(?!\d)|、(?!\d)|[)题])/;
 // "(本小题满分12分)" or "[3 pts]", with the question number before it.
 const SCORE_MARKER_PATTERN =
-  /(?:q?\d{1,3}[.,、) ]{0,4})?[([《〈](?:[本小题满分共 ]{0,7}\d{1,2} ?分|\d{1,2} ?(?:points?|marks?|pts?)) ?[)\]]/g;
+  /(?:q?\d{1,3}[.,、) ]{0,4})?[([《〈](?:(?:\p{sc=Han}{0,3}(?:题|满分|共))? ?\d{1,2} ?分|\d{1,2} ?(?:points?|marks?|pts?)) ?[)\]]/gu;
 
 /** Folds width and case, typesets LaTeX commands, and removes the question number and score. */
 export function canonicalizeText(text: string): string {

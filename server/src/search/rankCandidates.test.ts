@@ -32,6 +32,12 @@ describe('order', () => {
     expect(rankQuestions([STEM.replace('36', '38'), STEM], STEM)[0]?.stem).toBe(STEM);
   });
 
+  it('sees through confusable characters', () => {
+    const stems = ['解方程z-2=19', '解方程$3x+2=x-9$'];
+
+    expect(rankQuestions(stems, '解方程3z十2二z一9')[0]?.id).toBe('1');
+  });
+
   it('prefers a cropped question to a shorter one on the same passage', () => {
     const longStem = `${PREAMBLE}如果每棵桃树收桃子50千克，每千克卖4元，这些桃子一共能卖多少元？`;
 

@@ -19,6 +19,8 @@ export async function searchQuestions(
   request: SearchRequest,
 ): Promise<ScoredCandidate[]> {
   const text = request.text.slice(0, MAX_TEXT_LENGTH);
+  if (!/[\p{L}\p{N}]/u.test(text)) return [];
+
   const terms = extractTerms(normalizeText(text));
   const candidates = await findCandidates(database, terms, request.subject);
   return rankCandidates(candidates, text, request.grade);

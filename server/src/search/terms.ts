@@ -1,11 +1,12 @@
 import { crc32 } from 'node:zlib';
 
-// A token is a Latin word, a run of digits, or one character of any other script.
-const TOKEN_PATTERN = /[a-z]+|\d+|\p{L}/gu;
+// A token is a Latin word, a run of digits, an operator, or one character of any other script.
+const TOKEN_PATTERN = /[a-z]+|\d+|[-+÷=<>≤≥≠%\p{L}]/gu;
 const MIN_SINGLE_TOKEN_LENGTH = 3;
 
 export function splitTokens(normalizedText: string): string[] {
-  return normalizedText.match(TOKEN_PATTERN) ?? [];
+  // People type × as x, and recognition reads it so.
+  return normalizedText.replaceAll('×', 'x').match(TOKEN_PATTERN) ?? [];
 }
 
 /** Returns the distinct terms of a text: signed 32-bit hashes of token pairs and long tokens. */
