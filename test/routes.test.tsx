@@ -25,7 +25,7 @@ test.each(routeUrls)('%s mounts', async (url) => {
   await advanceTime(1000);
 
   expect(screen.getAllByRole('heading')).not.toHaveLength(0);
-  expect(screen.queryByText(en.common.crash.title)).toBeNull();
+  expect(screen.queryByText(en.common.crash.message)).toBeNull();
 });
 
 afterEach(() => jest.useRealTimers());
