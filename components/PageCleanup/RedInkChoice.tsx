@@ -46,7 +46,7 @@ export default function RedInkChoice({ photo, settings, onChange }: PageEditorPr
             >
               <StripThumbnail
                 document={buildPageStrip(photo.uri, optionSettings)}
-                height={104}
+                height={84}
                 tone={isSelected ? 'green' : 'gray'}
               />
               <View style={layout.row}>

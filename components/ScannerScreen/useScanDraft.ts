@@ -1,10 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
 import { useDraft } from '@/hooks/useDraft';
 import { useServices } from '@/hooks/useServices';
 import { deleteFiles } from '@/services/deleteFiles';
 import { storeDraftPhoto } from '@/services/storeDraftPhoto';
 import type { RecognitionScript } from '@/services/types';
 import { DEFAULT_PAGE_SETTINGS, type PageSettings } from '@/types/page';
-import { FULL_CROP, type Photo, type StoredPhoto } from '@/types/photo';
+import { type Photo, type StoredPhoto } from '@/types/photo';
 
 export const SCAN_OUTPUTS = ['image', 'text'] as const;
 
@@ -23,20 +25,27 @@ const INITIAL_DRAFT: ScanDraft = {
   isCropping: true,
   pageSettings: DEFAULT_PAGE_SETTINGS,
   output: 'image',
-  script: 'chinese',
+  script: 'latin',
   editedText: null,
 };
 
-export function useScanDraft() {
-  const { fileStore } = useServices();
-  const { draft, updateDraft } = useDraft('scanner', INITIAL_DRAFT);
+const INITIAL_CHINESE_DRAFT: ScanDraft = { ...INITIAL_DRAFT, script: 'chinese' };
 
-  /** Starts a new scan. The layout, ink switches, output and language carry over. */
+export function useScanDraft() {
+  const isChinese = useTranslation().i18n.language.startsWith('zh');
+  const { fileStore } = useServices();
+  const { draft, updateDraft } = useDraft(
+    'scanner',
+    isChinese ? INITIAL_CHINESE_DRAFT : INITIAL_DRAFT,
+  );
+
+  /** Starts a new scan. The layout, output and language carry over. */
   async function replacePhoto(photo: Photo | null): Promise<void> {
+    const { layout, stripCount } = draft.pageSettings;
     updateDraft({
       photo: photo && (await storeDraftPhoto(fileStore, photo)),
       isCropping: true,
-      pageSettings: { ...draft.pageSettings, crop: FULL_CROP, eraserStrokes: [] },
+      pageSettings: { ...DEFAULT_PAGE_SETTINGS, layout, stripCount },
       // A rotation replaces the photo too, and keeps the edits.
       editedText: photo ? draft.editedText : null,
     });

@@ -151,7 +151,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     top: 0,
-    paddingLeft: spacing.md,
+    paddingHorizontal: spacing.md,
     backgroundColor: colors.card,
   },
   message: { flexGrow: 1 },

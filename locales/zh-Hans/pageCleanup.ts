@@ -9,7 +9,7 @@ export default {
     title: '橡皮擦',
     description: '擦掉铅笔和黑色笔迹',
     strokeCount: '已擦除 {{strokeCount}} 笔',
-    hint: '单指涂抹擦除，双指缩放和移动。原照片不会改变。',
+    hint: '单指擦除，双指缩放和移动，不影响原照片。',
     canvas: '要擦除的照片',
     size: '橡皮大小',
     sizes: { small: '细', medium: '中', large: '粗' },

@@ -1,12 +1,12 @@
 import { STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
 
 // Darkness as fractions of the ink level.
-const MIN_DARKNESS = 0.18;
-const SHARPENED_THRESHOLD = 0.46;
+const MIN_DARKNESS = 0.2;
+const SHARPENED_THRESHOLD = 0.42;
 
-const HORIZONTAL_SHARPENING = 1.2;
+const HORIZONTAL_SHARPENING = 0.8;
 /** Stronger, because the horizontal strokes of Song and Roman type are the thin ones. */
-const VERTICAL_SHARPENING = 2.4;
+const VERTICAL_SHARPENING = 1.8;
 
 /** The most that a dot of a filled area differs from its neighbours. */
 const MAX_FILL_VARIATION = 22;

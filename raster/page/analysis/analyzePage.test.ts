@@ -133,6 +133,12 @@ it('starts a paragraph after a short line', async () => {
   expect(elements).toMatchObject([{ lines: { length: 2 } }, { lines: { length: 1 } }]);
 });
 
+it('does not join lines at a bar in the margin', async () => {
+  const lines = createTextLines([CHINESE_LINE, CHINESE_LINE], STYLE);
+  const words = await readWords([...lines, { path: 'M8 30V115', strokeWidth: 2 }]);
+  expect(words.join('')).toBe(CHINESE_LINE + CHINESE_LINE);
+});
+
 it('reads a spanning title, then the left column, then the right column', async () => {
   const createColumn = (text: string, x: number): TextMark[] =>
     createTextLines(

@@ -90,7 +90,7 @@ export async function analyzePage(
   const { inkLevel, threshold, glyphHeight, ...measurement } = measureInk(ink, traits);
   await yieldIfDue();
 
-  const skew = measureSkew(measurement.components, glyphHeight);
+  const skew = measureSkew(measurement.components, glyphHeight, traits.isDigital);
   const components = measurement.components.map((component) => deskewComponent(component, skew));
   const frames = components.filter((component) =>
     isFrame(component, components, glyphHeight, skew),

@@ -3,6 +3,8 @@ import {
   containsCenter,
   getDistance,
   getHeight,
+  getHorizontalGap,
+  getVerticalGap,
   getVerticalOverlap,
   getWidth,
   splitAtGaps,
@@ -13,12 +15,13 @@ import type { Component } from './findComponents';
 
 // Lengths are multiples of the page's glyph height.
 const MIN_RULE_LENGTH = 10;
-const MAX_LABEL_WIDTH = 6;
-const MAX_LABEL_DISTANCE = 1.2;
+const LABEL_LIMITS = { width: 6, distance: 1.2 };
+/** The axis labels and legend of a chart are longer and further away. */
+const SIDE_LABEL_LIMITS = { width: 9, distance: 3 };
 const MIN_TABLE_COLUMN_GAP = 1.2;
 const MIN_FRAMED_COMPONENT_COUNT = 30;
 
-/** Tests for a column divider, a page edge or a box around text, which reflow cannot keep. */
+/** Tests for a margin bar, column divider, page edge or box around text, which reflow omits. */
 export function isFrame(
   candidate: Component,
   components: Component[],
@@ -27,7 +30,15 @@ export function isFrame(
 ): boolean {
   const width = getWidth(candidate) / glyphHeight;
   const height = getHeight(candidate) / glyphHeight;
-  if (height < 2 || Math.max(width, height) < 1.5 * MIN_RULE_LENGTH) return false;
+  if (height < 2) return false;
+  const isBar = (component: Component) => getWidth(component) < 0.3 * glyphHeight;
+  const isBeside = (other: Component) => getHorizontalGap(candidate, other) > 0.4 * glyphHeight;
+  const isMarginBar =
+    isBar(candidate) &&
+    components.some(isBeside) &&
+    components.every((other) => isBar(other) || isBeside(other));
+  if (isMarginBar) return true;
+  if (Math.max(width, height) < 1.5 * MIN_RULE_LENGTH) return false;
   if (width < 1) return true;
 
   const { runs, left, top, right, bottom } = candidate;
@@ -102,9 +113,13 @@ export function findFigures(
   }
 
   function isLabel(fragment: Cluster, figure: Cluster): boolean {
-    const maxWidth = MAX_LABEL_WIDTH * glyphHeight;
-    const distance = getDistance(fragment, figure);
-    if (getWidth(fragment) > maxWidth || distance > MAX_LABEL_DISTANCE * glyphHeight) return false;
+    const limits = getVerticalGap(fragment, figure) < 0 ? SIDE_LABEL_LIMITS : LABEL_LIMITS;
+    const maxWidth = limits.width * glyphHeight;
+    if (
+      getWidth(fragment) > maxWidth ||
+      getDistance(fragment, figure) > limits.distance * glyphHeight
+    )
+      return false;
     const continuesText = (text: Cluster) =>
       getWidth(text) > maxWidth &&
       getDistance(text, fragment) < 1.5 * glyphHeight &&

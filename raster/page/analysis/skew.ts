@@ -10,6 +10,8 @@ const SAMPLE_COUNT = 4000;
 const MIN_GLYPH_COUNT = 6;
 /** A rotation must sharpen the row projection by this factor, so that level pages stay level. */
 const MIN_SHARPNESS_GAIN = 1.02;
+/** A digital page is skewed only if it is a scan, whereas the labels of a chart align by chance. */
+const MIN_DIGITAL_SHARPNESS_GAIN = 1.25;
 const BIN_COUNT = 4096;
 
 function listAngles(center: number, range: number, step: number): number[] {
@@ -21,7 +23,11 @@ function listAngles(center: number, range: number, step: number): number[] {
 }
 
 /** Returns the clockwise angle of the text lines in radians, found by row projection. */
-export function measureSkew(components: Component[], glyphHeight: number): number {
+export function measureSkew(
+  components: Component[],
+  glyphHeight: number,
+  isDigital: boolean,
+): number {
   const glyphs = components.filter((component) => getHeight(component) < 3 * glyphHeight);
   if (glyphs.length < MIN_GLYPH_COUNT) return 0;
   const sampleStep = Math.ceil(sumBy(glyphs, (glyph) => glyph.pixelCount) / SAMPLE_COUNT);
@@ -55,7 +61,8 @@ export function measureSkew(components: Component[], glyphHeight: number): numbe
   const getCost = (angle: number) => -measureSharpness(angle);
   const coarseAngle = findMinimum(listAngles(0, MAX_SKEW, COARSE_STEP), getCost) ?? 0;
   const angle = findMinimum(listAngles(coarseAngle, COARSE_STEP, FINE_STEP), getCost) ?? 0;
-  return measureSharpness(angle) > MIN_SHARPNESS_GAIN * measureSharpness(0) ? angle : 0;
+  const minGain = isDigital ? MIN_DIGITAL_SHARPNESS_GAIN : MIN_SHARPNESS_GAIN;
+  return measureSharpness(angle) > minGain * measureSharpness(0) ? angle : 0;
 }
 
 /** Returns `component` with its bounds in page coordinates: the image rotated by `-skew`. */

@@ -14,7 +14,7 @@ const MAX_WIDTH = 2400;
 const MAX_HEIGHT = 4096;
 const BACKGROUND_WIDTH = 384;
 /** The paper level is lowered by this many standard deviations, so that its noise turns white. */
-const NOISE_MARGIN = 1.5;
+const NOISE_MARGIN = 1.1;
 const BLUR_SIGMA_PER_NOISE_RATIO = 13;
 const MAX_BLUR_SIGMA = 1.2;
 

@@ -25,6 +25,15 @@ it.each([
   ['fit', 'large characters', createPage(createTextLines([LINE.slice(0, 14), '八本？'], STYLE))],
   ['reflow', 'small characters', WIDE_PAGE],
   ['reflow', 'a last line of one character', createPage(createTextLines([LINE, '顷？'], STYLE))],
+  [
+    'reflow',
+    'two lines far apart',
+    {
+      width: 400,
+      height: 1000,
+      marks: [60, 950].map((y) => ({ ...STYLE, y, text: LINE.slice(0, 10) })),
+    },
+  ],
   ['sideways', 'handwriting', createPage(HANDWRITING)],
   [
     'sideways',

@@ -1,5 +1,5 @@
 import type { PageLayout } from '@/types/page';
-import { CONTENT_WIDTH_DOTS, STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
+import { CONTENT_WIDTH_DOTS, DOTS_PER_MM, STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
 
 import type { PageAnalysis } from '../analysis/analyzePage';
 import { type Bounds, getHeight, getWidth } from '../bounds';
@@ -21,6 +21,8 @@ const MAX_PRINT_BASELINE_DEVIATION = 0.05;
 
 /** Below this character size, even an uneven reflow reads better than the intact page. */
 const MIN_DECIPHERABLE_DOTS = 10;
+
+const MAX_BLANK_DOTS = 50 * DOTS_PER_MM;
 
 function getFitScale({ contentBounds, ink }: PageAnalysis): number {
   const minWidth = Math.max(ink.width, CONTENT_WIDTH_DOTS) / MAX_CROP_ZOOM;
@@ -52,10 +54,17 @@ function isReflowSafe({ elements, characterSize }: PageAnalysis): boolean {
   );
 }
 
+/** Tests for a page on which `fit` would print a long stretch of blank paper. */
+function isMostlyBlank(page: PageAnalysis): boolean {
+  const inkedHeight = sumBy(page.elements, getHeight);
+  const blankHeight = getHeight(page.contentBounds) - inkedHeight;
+  return blankHeight > 4 * inkedHeight && blankHeight * getFitScale(page) > MAX_BLANK_DOTS;
+}
+
 /** Selects the most legible layout that keeps the page intact. */
 export function selectLayout(page: PageAnalysis): PageLayout {
   const fitDots = getFitScale(page) * page.characterSize;
-  if (fitDots >= MIN_CHARACTER_DOTS) return 'fit';
+  if (fitDots >= MIN_CHARACTER_DOTS) return isMostlyBlank(page) ? 'reflow' : 'fit';
   if (isReflowSafe(page)) return 'reflow';
   const sidewaysDots = getSidewaysScale(page) * page.characterSize;
   const hasText = page.elements.some((element) => element.type === 'paragraph');

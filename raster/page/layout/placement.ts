@@ -5,7 +5,7 @@ import { type Bounds, getHeight, getWidth } from '../bounds';
 /** Characters smaller than this many dots are illegible. */
 export const MIN_CHARACTER_DOTS = 16;
 /** The height of a Chinese character in the strip's body text. */
-export const BODY_CHARACTER_DOTS = 23;
+export const BODY_CHARACTER_DOTS = 24;
 
 /** Areas of the page and where they go on the strip. */
 export interface Placement {
