@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { createPatternBitmap } from '@/test/printer/createPatternBitmap';
 import { FAMILY_MODEL_NAMES } from '@/test/printer/printerFixture';
 import { createConnectedQueueFixture, type QueueFixture } from '@/test/printer/queueFixture';
-import type { PrintJob } from '@/types/printJob';
 
 import { refreshPrinter } from './printerThunks';
+import { deleteFinishedJob } from './printQueueSlice';
 import { retryPrintJob } from './printQueueThunks';
 
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
@@ -35,11 +35,6 @@ const scenarioArbitrary = fc.record({
 });
 type Scenario = typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-async function readLastJob(fixture: QueueFixture): Promise<PrintJob> {
-  const jobs = await fixture.readStoredJobs();
-  return jobs[jobs.length - 1];
-}
-
 /** Does what a user would: clears the fault, returns to the app and taps Retry. */
 async function recoverFromFault(fixture: QueueFixture, jobId: number): Promise<void> {
   fixture.printer.linkFaults.shouldHangNextWrite = false;
@@ -66,7 +61,7 @@ async function runScenario(fixture: QueueFixture, scenario: Scenario, seed: numb
     await FAULT_INJECTORS[name](fixture);
     await fixture.runUntilIdle();
 
-    job = await readLastJob(fixture);
+    [job] = await fixture.readStoredJobs();
     const surplusCount =
       fixture.countPrintouts(bitmap) - job.completedCopyCount - unrecordedCopyCount;
     expect(job.status === 'done' ? [0] : [0, 1]).toContain(surplusCount);
@@ -76,12 +71,14 @@ async function runScenario(fixture: QueueFixture, scenario: Scenario, seed: numb
   }
 
   await fixture.runUntilIdle();
-  expect(await readLastJob(fixture)).toMatchObject({
+  [job] = await fixture.readStoredJobs();
+  expect(job).toMatchObject({
     id,
     status: 'done',
     completedCopyCount: copyCount,
   });
   expect(fixture.countPrintouts(bitmap)).toBe(copyCount + unrecordedCopyCount);
+  await fixture.store.dispatch(deleteFinishedJob(id));
   return interruptionCount;
 }
 
