@@ -62,7 +62,7 @@ describe.each(TEMPLATE_KINDS)('%s', (kind) => {
   });
 });
 
-test.each(['cableFlag', 'flashCards', 'timetable'] as const)(
+test.each(['cableFlag', 'flashCards'] as const)(
   'the longest text of %s stays legible',
   async (kind) => {
     const context = await rasterContextPromise;

@@ -17,7 +17,6 @@ import {
   createIcon,
   createRow,
   createRule,
-  createSquare,
   createText,
   createViewBlock,
   FLEXIBLE,
