@@ -45,7 +45,9 @@ module.exports = {
     'expo-sqlite',
     'expo-font',
     './plugins/withCleartextTraffic',
+    // Entitlement mods run in reverse order, so this one must precede expo-notifications.
     './plugins/withoutPushEntitlement',
+    ['expo-notifications', { icon: './assets/images/adaptive-icon.png', color: '#D63F2F' }],
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

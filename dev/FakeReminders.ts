@@ -4,6 +4,7 @@ import type { DailyReminder, ReminderService } from '@/services/types';
 export class FakeReminders implements ReminderService {
   isPermitted = true;
   scheduledReminder: DailyReminder | null = null;
+  private readonly tapListeners = new Set<() => void>();
 
   hasPermission = () => Promise.resolve(this.isPermitted);
 
@@ -13,6 +14,17 @@ export class FakeReminders implements ReminderService {
     this.scheduledReminder = reminder;
     return Promise.resolve();
   };
+
+  subscribeToTaps = (onTap: () => void) => {
+    this.tapListeners.add(onTap);
+    return () => {
+      this.tapListeners.delete(onTap);
+    };
+  };
+
+  tapReminder(): void {
+    for (const onTap of this.tapListeners) onTap();
+  }
 
   cancelReminder = () => {
     this.scheduledReminder = null;

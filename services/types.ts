@@ -88,6 +88,8 @@ export interface ReminderService {
   /** Replaces the scheduled reminder. */
   scheduleReminder: (reminder: DailyReminder) => Promise<void>;
   cancelReminder: () => Promise<void>;
+  /** Reports each tap on the reminder, also one that launched the app. Returns `unsubscribe`. */
+  subscribeToTaps: (onTap: () => void) => () => void;
 }
 
 /** Everything that an entry point hands to the app. */

@@ -30,7 +30,12 @@ function buildFigureBlocks(uri: string | null): StripBlock[] {
 }
 
 function buildPhotoBlocks(uri: string | null, pageSettings: PageSettings | null): StripBlock[] {
-  return uri ? buildPageStrip(uri, pageSettings ?? DEFAULT_PAGE_SETTINGS).blocks : [];
+  if (!uri) return [];
+  // A page starts at its first ink, whereas a line of text has space above it.
+  return [
+    { type: 'spacer', height: 6 },
+    ...buildPageStrip(uri, pageSettings ?? DEFAULT_PAGE_SETTINGS).blocks,
+  ];
 }
 
 export function createQuestionEntry(

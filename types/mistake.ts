@@ -25,11 +25,9 @@ export const EMPTY_QUESTION_FILTER: QuestionFilter = {
   searchText: '',
 };
 
-/** `inline` prints each answer under its question; `tearOff` prints them all after a tear line. */
-export const ANSWER_POSITIONS = ['none', 'inline', 'tearOff'] as const;
-
 export interface MistakePrintOptions {
-  answerPosition: (typeof ANSWER_POSITIONS)[number];
+  /** `inline` prints each answer under its question; `tearOff` prints all after a tear line. */
+  answerPosition: 'none' | 'inline' | 'tearOff';
   /** The number of dotted lines to write on under each question. */
   workLineCount: number;
 }

@@ -6,6 +6,7 @@ import Icon, { type IconName } from '@/components/ui/Icon';
 import { colors } from '@/components/ui/theme';
 import { getReviewSummary } from '@/db/reviewPlan';
 import { useNotebookQuery } from '@/hooks/useNotebookQuery';
+import { useReminderNavigation } from '@/hooks/useReminderNavigation';
 
 const TAB_BAR_HEIGHT = 58;
 const MAX_BADGE_COUNT = 99;
@@ -28,6 +29,7 @@ export default function TabsLayout() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const dueCount = useNotebookQuery(getReviewSummary).value?.dueCount ?? 0;
+  useReminderNavigation();
 
   function addDueBadge(options: ReturnType<typeof createTabOptions>) {
     if (dueCount === 0) return options;

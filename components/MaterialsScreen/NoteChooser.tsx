@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import PagedItems from '@/components/Material/PagedItems';
 import { getNoteExcerpt, getNoteTitle } from '@/components/NotesScreen/describeNote';
@@ -31,7 +32,10 @@ export default function NoteChooser({ content, onInserted }: NoteChooserProps) {
   const { notes, query } = useNotes();
 
   const { runAction: insertIntoNote } = useAsyncAction(async (note: Note) => {
-    const blocks = [...note.blocks.filter((block) => !isBlankBlock(block)), ...(await copyMaterialIntoNote(fileStore, content))];
+    const blocks = [
+      ...note.blocks.filter((block) => !isBlankBlock(block)),
+      ...(await copyMaterialIntoNote(fileStore, content)),
+    ];
     // The editor reports a failed write, and offers to retry it.
     await dispatch(saveNote({ ...note, blocks, updatedAt: Date.now() }));
     onInserted();
@@ -40,9 +44,13 @@ export default function NoteChooser({ content, onInserted }: NoteChooserProps) {
 
   function renderNotes(visibleNotes: Note[]) {
     return visibleNotes.map((note) => (
-      <Card key={note.id} onPress={() => insertIntoNote(note)} style={{ gap: 0 }}>
-        <AppText variant="heading" numberOfLines={1}>{getNoteTitle(note, t)}</AppText>
-        <AppText variant="secondary" numberOfLines={1}>{getNoteExcerpt(note, t)}</AppText>
+      <Card key={note.id} onPress={() => insertIntoNote(note)} style={styles.card}>
+        <AppText variant="heading" numberOfLines={1}>
+          {getNoteTitle(note, t)}
+        </AppText>
+        <AppText variant="secondary" numberOfLines={1}>
+          {getNoteExcerpt(note, t)}
+        </AppText>
       </Card>
     ));
   }
@@ -50,8 +58,16 @@ export default function NoteChooser({ content, onInserted }: NoteChooserProps) {
   if (!notes) return <QueryStatus query={query} />;
   return (
     <>
-      <Button label={t('notes.newNote')} icon="plus" onPress={() => insertIntoNote(createNote(nanoid()))} />
+      <Button
+        label={t('notes.newNote')}
+        icon="plus"
+        onPress={() => insertIntoNote(createNote(nanoid()))}
+      />
       <PagedItems items={notes} renderItems={renderNotes} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+});

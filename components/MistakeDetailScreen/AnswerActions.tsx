@@ -11,26 +11,48 @@ import { editQuestion } from '@/redux/mistakesSlice';
 
 import type { QuestionProps } from './QuestionRoute';
 
-export default function AnswerActions({ question: { id, answerText, answerPhotoPath } }: QuestionProps) {
+export default function AnswerActions({
+  question: { id, answerText, answerPhotoPath },
+}: QuestionProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <View style={[layout.wrappingRow, styles.actions]}>
       {answerText === null && (
-        <Button label={t('mistakes.detail.typeAnswer')} icon="pencil-outline" variant="text" isCompact onPress={() => router.navigate(`/mistake/${id}/edit`)} />
+        <Button
+          label={t('mistakes.detail.typeAnswer')}
+          icon="pencil-outline"
+          variant="text"
+          isCompact
+          onPress={() => router.navigate(`/mistake/${id}/edit?field=answer`)}
+        />
       )}
       {answerPhotoPath === null ? (
-        <Button label={t('mistakes.detail.addAnswerPhoto')} icon="camera-outline" variant="text" isCompact onPress={() => router.navigate(`/mistake/${id}/answer-photo`)} />
+        <Button
+          label={t('mistakes.detail.addAnswerPhoto')}
+          icon="camera-outline"
+          variant="text"
+          isCompact
+          onPress={() => router.navigate(`/mistake/${id}/answer-photo`)}
+        />
       ) : (
-        <Button label={t('mistakes.detail.deleteAnswerPhoto')} icon="trash-can-outline" variant="dangerText" isCompact onPress={() => setIsConfirming(true)} />
+        <Button
+          label={t('mistakes.detail.deleteAnswerPhoto')}
+          icon="trash-can-outline"
+          variant="dangerText"
+          isCompact
+          onPress={() => setIsConfirming(true)}
+        />
       )}
       <ConfirmSheet
         title={t('mistakes.detail.deleteAnswerPhoto')}
         message={t('mistakes.detail.deleteAnswerPhotoMessage')}
         confirmLabel={t('common.delete')}
         isVisible={isConfirming}
-        onConfirm={() => dispatch(editQuestion({ id, changes: { answerPhotoPath: null } })).unwrap()}
+        onConfirm={() =>
+          dispatch(editQuestion({ id, changes: { answerPhotoPath: null } })).unwrap()
+        }
         onClose={() => setIsConfirming(false)}
       />
     </View>

@@ -12,6 +12,7 @@ interface FormulaFieldProps {
   value: string;
   format: TextFormat;
   error?: string;
+  autoFocus?: boolean;
   onChangeText: (text: string) => void;
 }
 
@@ -22,7 +23,12 @@ export default function FormulaField({ format, ...fieldProps }: FormulaFieldProp
   const hasFormula = format === 'latex' && previewText.includes('$');
   return (
     <>
-      <TextField {...fieldProps} multiline hint={hasFormula ? t('mistakes.editor.formulaHint') : undefined} style={styles.input} />
+      <TextField
+        {...fieldProps}
+        multiline
+        hint={hasFormula ? t('mistakes.editor.formulaHint') : undefined}
+        style={styles.input}
+      />
       {hasFormula && (
         <View style={styles.preview}>
           <MathText text={previewText} />

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,8 +25,10 @@ const CLEAN_COPY_SOURCES = ['text', 'photo'] as const;
 
 export default function QuestionEditor({ question }: QuestionProps) {
   const { t } = useTranslation();
+  const { field } = useLocalSearchParams();
   const today = useToday();
-  const { draft, updateDraft, resetDraft, saveDraft, hasChanges, isTextMissing } = useQuestionDraft(question);
+  const { draft, updateDraft, resetDraft, saveDraft, hasChanges, isTextMissing } =
+    useQuestionDraft(question);
   const remainingDayCount = countDaysBetween(today, draft.nextReviewAt);
 
   async function handleSave() {
@@ -36,8 +39,19 @@ export default function QuestionEditor({ question }: QuestionProps) {
 
   const footer = (
     <View style={layout.row}>
-      <Button label={t('mistakes.editor.discard')} variant="secondary" isDisabled={!hasChanges} onPress={resetDraft} style={layout.fill} />
-      <Button label={t('common.save')} isDisabled={isTextMissing} onPress={handleSave} style={layout.fill} />
+      <Button
+        label={t('mistakes.editor.discard')}
+        variant="secondary"
+        isDisabled={!hasChanges}
+        onPress={resetDraft}
+        style={layout.fill}
+      />
+      <Button
+        label={t('common.save')}
+        isDisabled={isTextMissing}
+        onPress={handleSave}
+        style={layout.fill}
+      />
     </View>
   );
 
@@ -58,7 +72,10 @@ export default function QuestionEditor({ question }: QuestionProps) {
           <FormGroup label={t('mistakes.editor.source')}>
             <SegmentedControl
               label={t('mistakes.editor.source')}
-              options={CLEAN_COPY_SOURCES.map((value) => ({ value, label: t(`mistakes.editor.sources.${value}`) }))}
+              options={CLEAN_COPY_SOURCES.map((value) => ({
+                value,
+                label: t(`mistakes.editor.sources.${value}`),
+              }))}
               value={draft.cleanCopySource}
               onChange={(cleanCopySource) => updateDraft({ cleanCopySource })}
             />
@@ -70,6 +87,7 @@ export default function QuestionEditor({ question }: QuestionProps) {
           label={t('mistakes.answer')}
           value={draft.answerText}
           format={question.answerFormat}
+          autoFocus={field === 'answer'}
           onChangeText={(answerText) => updateDraft({ answerText })}
         />
         {question.bankQuestionId !== null && (
@@ -82,7 +100,13 @@ export default function QuestionEditor({ question }: QuestionProps) {
         )}
       </Card>
       <Card>
-        <Stepper label={t('mistakes.mastery')} value={draft.mastery} min={0} max={MAX_MASTERY} onChange={(mastery) => updateDraft({ mastery })} />
+        <Stepper
+          label={t('mistakes.mastery')}
+          value={draft.mastery}
+          min={0}
+          max={MAX_MASTERY}
+          onChange={(mastery) => updateDraft({ mastery })}
+        />
         <Stepper
           label={t('mistakes.nextReview')}
           description={describeDueDate(remainingDayCount, t)}

@@ -25,7 +25,8 @@ export default function FilterBar({ filter, onChange }: FilterBarProps) {
 
   const masteryOptions = Array.from({ length: MAX_MASTERY + 1 }, (_, mastery) => ({
     value: mastery,
-    label: mastery === MAX_MASTERY ? t('mistakes.mastered') : t('mistakes.masteryLevel', { mastery }),
+    label:
+      mastery === MAX_MASTERY ? t('mistakes.mastered') : t('mistakes.masteryLevel', { mastery }),
   }));
 
   function handleToggleSearch() {
@@ -44,6 +45,7 @@ export default function FilterBar({ filter, onChange }: FilterBarProps) {
         >
           <Select
             label={t('common.subject')}
+            chipLabel={filter.subject === null ? t('mistakes.list.subjectChip') : undefined}
             options={[{ value: null, label: t('mistakes.list.allSubjects') }, ...subjectOptions]}
             value={filter.subject}
             onChange={(subject) => onChange({ subject })}
@@ -53,7 +55,10 @@ export default function FilterBar({ filter, onChange }: FilterBarProps) {
           <Select
             label={t('mistakes.list.tag')}
             chipLabel={filter.tag ?? t('mistakes.list.tag')}
-            options={[{ value: null, label: t('mistakes.list.allTags') }, ...tags.map((tag) => ({ value: tag, label: tag }))]}
+            options={[
+              { value: null, label: t('mistakes.list.allTags') },
+              ...tags.map((tag) => ({ value: tag, label: tag })),
+            ]}
             value={filter.tag}
             onChange={(tag) => onChange({ tag })}
             isHighlighted={filter.tag !== null}

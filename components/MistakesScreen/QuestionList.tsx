@@ -25,8 +25,16 @@ export default function QuestionList({ list }: { list: QuestionListState }) {
   }, [list.filter]);
 
   const noMatchState = (
-    <EmptyState icon="text-search" title={t('mistakes.list.noMatchTitle')} message={t('mistakes.list.noMatchMessage')}>
-      <Button label={t('mistakes.list.clearFilters')} variant="secondary" onPress={() => list.updateFilter(EMPTY_QUESTION_FILTER)} />
+    <EmptyState
+      icon="text-search"
+      title={t('mistakes.list.noMatchTitle')}
+      message={t('mistakes.list.noMatchMessage')}
+    >
+      <Button
+        label={t('mistakes.list.clearFilters')}
+        variant="secondary"
+        onPress={() => list.updateFilter(EMPTY_QUESTION_FILTER)}
+      />
     </EmptyState>
   );
 
@@ -42,7 +50,12 @@ export default function QuestionList({ list }: { list: QuestionListState }) {
         ref={listRef}
         data={list.query.value?.questions}
         renderItem={({ item }) => (
-          <QuestionCard question={item} today={list.today} isSelected={list.selectedIds?.includes(item.id)} onToggle={list.toggleSelection} />
+          <QuestionCard
+            question={item}
+            today={list.today}
+            isSelected={list.selectedIds?.includes(item.id)}
+            onToggle={list.toggleSelection}
+          />
         )}
         ListEmptyComponent={list.query.value ? noMatchState : <QueryStatus query={list.query} />}
         onEndReached={list.loadNextPage}
@@ -51,8 +64,12 @@ export default function QuestionList({ list }: { list: QuestionListState }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, layout.floatingActionInset]}
       />
-      {!list.selectedIds && (
-        <FloatingAction label={t('mistakes.list.capture')} icon="camera" onPress={() => router.navigate('/capture')} />
+      {!list.selectedIds && list.query.value?.matchCount !== 0 && (
+        <FloatingAction
+          label={t('mistakes.list.capture')}
+          icon="camera"
+          onPress={() => router.navigate('/capture')}
+        />
       )}
     </>
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import QueryStatus from '@/components/QueryStatus';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
@@ -16,8 +17,9 @@ import ProgressRing from './ProgressRing';
 /** Today's review progress and streak, with a button to the review plan. */
 export default function DueSummaryCard() {
   const { t } = useTranslation();
-  const { value: summary } = useNotebookQuery(getReviewSummary);
-  if (!summary) return null;
+  const query = useNotebookQuery(getReviewSummary);
+  const summary = query.value;
+  if (!summary) return <QueryStatus query={query} />;
 
   if (summary.questionCount === 0) {
     return (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import CleanCopy from '@/components/Mistake/CleanCopy';
 import QuestionAnswer from '@/components/Mistake/QuestionAnswer';
@@ -20,19 +20,27 @@ interface ReviewCardProps {
   summary: ReviewSummary;
 }
 
-export default function ReviewCard({ question, summary: { reviewedCount, dueCount } }: ReviewCardProps) {
+export default function ReviewCard({
+  question,
+  summary: { reviewedCount, dueCount },
+}: ReviewCardProps) {
   const { t } = useTranslation();
   const [isAnswerVisible, setIsAnswerVisible] = useState(false);
   return (
     <Card>
       <QuestionHeader
         question={question}
-        caption={t('review.position', { position: reviewedCount + 1, totalCount: reviewedCount + dueCount })}
+        caption={t('review.position', {
+          position: reviewedCount + 1,
+          totalCount: reviewedCount + dueCount,
+        })}
       />
-      <HapticPressable accessibilityHint={t('review.openQuestion')} onPress={() => router.navigate(`/mistake/${question.id}`)}>
-        <View style={layout.column}>
-          <CleanCopy question={question} />
-        </View>
+      <HapticPressable
+        style={layout.column}
+        accessibilityHint={t('review.openQuestion')}
+        onPress={() => router.navigate(`/mistake/${question.id}`)}
+      >
+        <CleanCopy question={question} />
       </HapticPressable>
       {isAnswerVisible ? (
         <QuestionAnswer question={question} />

@@ -12,6 +12,7 @@ async function saveSheetScreenshot(app: AppDriver, name: string): Promise<void> 
 
 test('notes', async ({ app }) => {
   await app.openRoute('/tools/notes');
+  await app.getText(app.t('notes.emptyTitle')).waitFor();
   await saveScreenshot(app, 'notes-empty');
 
   await app.tapControl(app.t('notes.newNote'));
@@ -38,6 +39,7 @@ test('notes', async ({ app }) => {
 
 test('material library', async ({ app }) => {
   await app.openRoute('/materials');
+  await app.getText(app.t('materials.images.emptyTitle')).waitFor();
   await saveScreenshot(app, 'materials-empty');
   await app.pickFiles(app.t('materials.add.image'), createLandscapeFiles(1));
   await app.tapControl(app.t('materials.images.label', { position: 1 }));

@@ -1,5 +1,11 @@
-import { test } from '../support/fixtures';
-import { getQuestionCards, openNotebookView, openSampleNotebook, submitReview } from '../support/notebook';
+import { expect, test } from '../support/fixtures';
+import {
+  getQuestionCards,
+  getResultButton,
+  openNotebookView,
+  openSampleNotebook,
+  submitReview,
+} from '../support/notebook';
 import { waitForPreview } from '../support/preview';
 import { completeSignIn } from '../support/signIn';
 import { saveScreenshot } from './saveScreenshot';
@@ -37,6 +43,7 @@ test('mistake list', async ({ app }) => {
 test('review plan', async ({ app }) => {
   await openSampleNotebook(app);
   await openNotebookView(app, 'review');
+  await expect(getResultButton(app, 'remembered')).toBeEnabled();
   await saveScreenshot(app, 'review-question');
 
   await app.tapControl(app.t('review.showAnswer'));
@@ -50,11 +57,12 @@ test('review plan', async ({ app }) => {
   await submitReview(app, 'forgot');
   await saveScreenshot(app, 'review-finished');
 
-  await app.getText(app.t('review.weakestTags')).evaluate((heading) => heading.scrollIntoView());
+  await app.page.mouse.wheel(0, 2000);
   await saveScreenshot(app, 'review-analysis');
 
   await app.tapControl(app.t('common.undo'));
   await app.openTab('study');
+  await app.getControl(app.t('review.summary.review')).waitFor();
   await saveScreenshot(app, 'study-due');
 });
 

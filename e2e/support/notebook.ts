@@ -17,10 +17,14 @@ export async function openNotebookView(app: AppDriver, view: 'list' | 'review'):
   await app.tapControl(app.t(`mistakes.views.${view}`), 'radio');
 }
 
+export function getResultButton(app: AppDriver, result: ReviewResult): Locator {
+  return app.getControl(new RegExp(`^${app.t(`review.results.${result}`)}`));
+}
+
 /** Reviews the question on screen, and waits until it is replaced. */
 export async function submitReview(app: AppDriver, result: ReviewResult): Promise<void> {
-  const button = app.getControl(new RegExp(`^${app.t(`review.results.${result}`)}`));
+  const button = getResultButton(app, result);
   const buttonHandle = await button.elementHandle();
   await button.click();
-  await buttonHandle?.waitForElementState('hidden');
+  await buttonHandle.waitForElementState('hidden');
 }

@@ -1,6 +1,9 @@
 import {
+  addNotificationResponseReceivedListener,
   AndroidImportance,
   cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
   getPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
@@ -42,4 +45,14 @@ export const deviceReminders: ReminderService = {
   },
 
   cancelReminder: () => cancelScheduledNotificationAsync(REMINDER_ID),
+
+  subscribeToTaps(onTap) {
+    function handleResponse() {
+      clearLastNotificationResponse();
+      onTap();
+    }
+    if (getLastNotificationResponse()) handleResponse();
+    const subscription = addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
 };
