@@ -4,17 +4,16 @@ import { View } from 'react-native';
 
 import { getNoteTitle } from '@/components/NotesScreen/describeNote';
 import Screen from '@/components/Screen';
-import LiveStrip from '@/components/Strip/LiveStrip';
 import Button from '@/components/ui/Button';
 import IconButton from '@/components/ui/IconButton';
 import Notice from '@/components/ui/Notice';
 import { layout } from '@/components/ui/theme';
+import CapturedStrip from '@/components/ViewCapture/CapturedStrip';
 import type { Note } from '@/db/schema';
 import { useOpenPreview } from '@/hooks/useOpenPreview';
 import { useServices } from '@/hooks/useServices';
 import { useCapturedDocument } from '@/hooks/useViewCapture';
 import { buildNoteBlocks } from '@/stripBuilders/buildNoteBlocks';
-import { getErrorMessage } from '@/utils/errors';
 
 import BlockToolbar from './BlockToolbar';
 import InsertButtons from './InsertButtons';
@@ -80,16 +79,7 @@ export default function NoteEditor({ initialNote }: { initialNote: Note }) {
     <Screen title={t('notes.editorTitle')} footer={footer}>
       <NoteContent editor={editor} />
       <InsertButtons editor={editor} />
-      {capture.error === undefined ? (
-        <LiveStrip document={capture.document} />
-      ) : (
-        <Notice
-          tone="coral"
-          icon="alert-circle-outline"
-          message={getErrorMessage(capture.error)}
-          action={{ label: t('common.retry'), onPress: capture.retryCapture }}
-        />
-      )}
+      <CapturedStrip capture={capture} />
     </Screen>
   );
 }
