@@ -18,7 +18,7 @@ test('acceptance 7: offline, Exam Papers lists only cached papers and Tools stil
 
   await expect(app.getText('You are offline. Only papers saved on this phone')).toBeVisible();
   await expect(app.page.getByTestId('paper-card')).toHaveText([
-    /一年级数学上学期期中练习卷.*Saved/,
+    /Saved.*一年级数学上学期期中练习卷/,
   ]);
   await openPaper(app, '一年级数学上学期期中练习卷');
   await app.openRoute('/tools');
