@@ -42,7 +42,8 @@ function typesetShape(
 
 function fitsBox(shape: SizedTextShape, { paragraph, height }: TypesetText): boolean {
   const box = getTextBox(shape);
-  if (height > box.height || paragraph.getLongestLine() > box.width) return false;
+  // A line that fills the box exactly can measure a fraction of a dot wider.
+  if (height > box.height || Math.round(paragraph.getLongestLine()) > box.width) return false;
   if (!shape.isWrapped) return paragraph.getMaxIntrinsicWidth() <= box.width;
   // A word is broken only if it does not fit on a line at the default size.
   return shape.size <= DEFAULT_TEXT_SIZE || paragraph.getMinIntrinsicWidth() <= box.width;
