@@ -16,8 +16,9 @@ interface BottomSheetProps {
 }
 
 /**
- * A modal sheet with scrolling content. iOS cannot present a system picker or another sheet from
- * one that is closing: await the picker first, and render a second sheet inside the first.
+ * A modal sheet with scrolling content. iOS cannot present a system picker from a sheet that is
+ * closing, so await the picker first. Do not nest sheets: when both unmount together, iOS dismisses
+ * only the inner one, and the outer one blocks all touches. Replace `children` instead.
  */
 export default function BottomSheet({ title, isVisible, onClose, children }: BottomSheetProps) {
   const { t } = useTranslation();

@@ -1,37 +1,15 @@
-import { useTranslation } from 'react-i18next';
-
-import AppText from './AppText';
 import BottomSheet from './BottomSheet';
-import Button from './Button';
+import Confirmation, { type ConfirmationProps } from './Confirmation';
 
-interface ConfirmSheetProps {
+interface ConfirmSheetProps extends ConfirmationProps {
   title: string;
-  message: string;
-  confirmLabel: string;
   isVisible: boolean;
-  /** The sheet closes when this succeeds, and stays open with a toast when it fails. */
-  onConfirm: () => unknown;
-  onClose: () => void;
 }
 
-export default function ConfirmSheet({
-  message,
-  confirmLabel,
-  onConfirm,
-  ...sheetProps
-}: ConfirmSheetProps) {
-  const { t } = useTranslation();
-
-  async function handleConfirm() {
-    await onConfirm();
-    sheetProps.onClose();
-  }
-
+export default function ConfirmSheet({ title, isVisible, ...confirmation }: ConfirmSheetProps) {
   return (
-    <BottomSheet {...sheetProps}>
-      <AppText>{message}</AppText>
-      <Button label={confirmLabel} onPress={handleConfirm} />
-      <Button label={t('common.cancel')} variant="secondary" onPress={sheetProps.onClose} />
+    <BottomSheet title={title} isVisible={isVisible} onClose={confirmation.onClose}>
+      <Confirmation {...confirmation} />
     </BottomSheet>
   );
 }
