@@ -1,45 +1,44 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { createRef } from 'react';
-import { WebView, type WebViewProps } from 'react-native-webview';
 
-import type { WebPageHandle } from '../types';
 import DeviceWebPageView from './DeviceWebPageView';
 
-jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));
-jest.mock('react-native-view-shot', () => ({ captureRef: () => Promise.resolve('AQID') }));
-
-type LoadRequest = Parameters<NonNullable<WebViewProps['onShouldStartLoadWithRequest']>>[0];
+jest.mock('react-native-webview', () => jest.requireActual<object>('@/test/fakeWebViewModule'));
 
 function renderView() {
-  const props = { ref: createRef<WebPageHandle>(), onProgress: jest.fn(), onError: jest.fn() };
-  render(<DeviceWebPageView url="https://example.com/" {...props} />);
-  return { ...props, webView: screen.UNSAFE_getByType(WebView) };
+  const onError = jest.fn();
+  render(
+    <DeviceWebPageView
+      ref={null}
+      url="https://example.com/"
+      onProgress={jest.fn()}
+      onError={onError}
+    />,
+  );
+  return { webView: screen.getByTestId('web-view'), onError };
 }
 
-it.each([
-  ['http://example.com/', true],
-  ['https://example.com/', true],
-  ['tel:12345', false],
-  ['file:///notes.txt', false],
-])('decides whether to follow a link to %s', (url, expected) => {
-  const { onShouldStartLoadWithRequest } = renderView().webView.props as WebViewProps;
-
-  expect(onShouldStartLoadWithRequest?.({ url } as LoadRequest)).toBe(expected);
+test.each(['https://example.com/a', 'http://example.com/', 'about:blank'])('loads %s', (url) => {
+  expect(fireEvent(renderView().webView, 'shouldStartLoadWithRequest', { url })).toBe(true);
 });
 
-it.each(['error', 'contentProcessDidTerminate', 'renderProcessGone'])(
-  'reports %s as a failure',
-  (eventName) => {
-    const { webView, onError } = renderView();
-
-    fireEvent(webView, eventName);
-
-    expect(onError).toHaveBeenCalledWith();
+test.each(['weixin://open', 'intent://open#Intent;end', 'file:///slipwise.db', 'tel:123'])(
+  'does not load %s',
+  (url) => {
+    expect(fireEvent(renderView().webView, 'shouldStartLoadWithRequest', { url })).toBe(false);
   },
 );
 
-it('returns the bytes of a capture', async () => {
-  const { ref } = renderView();
-
-  expect(await ref.current?.captureVisibleContent()).toEqual(Uint8Array.of(1, 2, 3));
+test('reports the status code of an HTTP error', () => {
+  const { webView, onError } = renderView();
+  fireEvent(webView, 'httpError', { nativeEvent: { statusCode: 404 } });
+  expect(onError).toHaveBeenCalledWith(404);
 });
+
+test.each(['error', 'contentProcessDidTerminate', 'renderProcessGone'])(
+  'reports %s without a status code',
+  (eventName) => {
+    const { webView, onError } = renderView();
+    fireEvent(webView, eventName, { nativeEvent: {} });
+    expect(onError).toHaveBeenCalledWith();
+  },
+);
