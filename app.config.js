@@ -18,6 +18,8 @@ module.exports = {
     bundleIdentifier: APPLICATION_ID,
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
+      // Required by the Save Image action of the share sheet.
+      NSPhotoLibraryAddUsageDescription: usageTexts.NSPhotoLibraryAddUsageDescription,
       // The Web Page tool opens http:// addresses; a development build loads from the local network.
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoadsInWebContent: true,
