@@ -13,7 +13,14 @@ export default function RootLayout() {
   return (
     <ViewCaptureProvider>
       <StatusBar style="dark" />
-      <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: 'slide_from_right',
+          // iOS 26 otherwise treats a rightward drag anywhere as a back swipe.
+          fullScreenGestureEnabled: false,
+        }}
+      />
       <PrinterMonitor />
       <ToastHost />
     </ViewCaptureProvider>

@@ -6,6 +6,7 @@ import PrinterChip from '@/components/Printer/PrinterChip';
 import Backdrop from '@/components/ui/Backdrop';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 import { colors, layout, radii, spacing } from '@/components/ui/theme';
+import { useBackSwipeLock } from '@/hooks/useBackSwipeLock';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { navigateBack } from '@/utils/navigation';
 
@@ -35,11 +36,17 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
   useHardwareBack(onBack);
+  useBackSwipeLock(onBack !== undefined);
 
   return (
     <View style={layout.fill}>
       <Backdrop />
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      {/* The keyboard covers the bottom inset. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={layout.fill}
+      >
         <ScreenHeader title={title} onBack={isTab ? undefined : (onBack ?? navigateBack)}>
           {headerAction}
           <PrinterChip />

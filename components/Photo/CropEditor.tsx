@@ -7,6 +7,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { colors, radii } from '@/components/ui/theme';
+import { useBackSwipeLock } from '@/hooks/useBackSwipeLock';
 import type { CropRect, Photo } from '@/types/photo';
 
 import CropFrame from './CropFrame';
@@ -31,6 +32,8 @@ export default function CropEditor({ photo, crop, onChange, children }: CropEdit
   const dragOrigin = useSharedValue<Point>({ x: 0, y: 0 });
 
   useEffect(() => draggedCrop.set(crop), [crop, draggedCrop]);
+  // The left handles lie in the area where the back swipe starts.
+  useBackSwipeLock();
 
   const scale = Math.max(
     0,

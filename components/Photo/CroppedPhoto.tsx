@@ -21,7 +21,11 @@ export default function CroppedPhoto({ photo, crop, label }: CroppedPhotoProps) 
       accessible
       role="img"
       aria-label={label}
-      style={[styles.frame, { aspectRatio, maxWidth: MAX_HEIGHT * aspectRatio }]}
+      // Yoga derives the height before it applies maxWidth, so both sides need a limit.
+      style={[
+        styles.frame,
+        { aspectRatio, maxWidth: MAX_HEIGHT * aspectRatio, maxHeight: MAX_HEIGHT },
+      ]}
     >
       <Image
         source={photo.uri}

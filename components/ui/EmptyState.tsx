@@ -51,6 +51,6 @@ export default function EmptyState({
 const styles = StyleSheet.create({
   card: { padding: spacing.xl },
   summary: { alignItems: 'center', marginBottom: spacing.xs },
-  illustration: { width: '60%', maxWidth: 184, aspectRatio: 1 },
+  illustration: { width: '60%', maxWidth: 184, maxHeight: 184, aspectRatio: 1 },
   title: { marginTop: spacing.xs, fontWeight: '700' },
 });
