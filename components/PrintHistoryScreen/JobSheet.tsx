@@ -8,7 +8,7 @@ import StripView, { MAX_SHOWN_LENGTH_MM } from '@/components/Strip/StripView';
 import AppText from '@/components/ui/AppText';
 import BottomSheet from '@/components/ui/BottomSheet';
 import Button from '@/components/ui/Button';
-import ConfirmSheet from '@/components/ui/ConfirmSheet';
+import Confirmation from '@/components/ui/Confirmation';
 import Notice from '@/components/ui/Notice';
 import { colors, layout, radii, spacing } from '@/components/ui/theme';
 import { useAppDispatch } from '@/hooks/redux';
@@ -27,6 +27,20 @@ export default function JobSheet({ job, onClose }: { job: PrintJob; onClose: () 
   async function handleReprint() {
     await dispatch(reprintJob(job)).unwrap();
     onClose();
+  }
+
+  if (isConfirmVisible) {
+    const closeConfirmation = () => setIsConfirmVisible(false);
+    return (
+      <BottomSheet title={t('printer.history.deleteTitle')} isVisible onClose={closeConfirmation}>
+        <Confirmation
+          message={t('printer.history.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => dispatch(deleteFinishedJob(job.id)).unwrap()}
+          onClose={closeConfirmation}
+        />
+      </BottomSheet>
+    );
   }
 
   return (
@@ -54,14 +68,6 @@ export default function JobSheet({ job, onClose }: { job: PrintJob; onClose: () 
           {describeJobSize(t, job)}
         </AppText>
       </View>
-      <ConfirmSheet
-        title={t('printer.history.deleteTitle')}
-        message={t('printer.history.deleteMessage')}
-        confirmLabel={t('common.delete')}
-        isVisible={isConfirmVisible}
-        onConfirm={() => dispatch(deleteFinishedJob(job.id)).unwrap()}
-        onClose={() => setIsConfirmVisible(false)}
-      />
     </BottomSheet>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import BottomSheet from '@/components/ui/BottomSheet';
 import Button from '@/components/ui/Button';
-import ConfirmSheet from '@/components/ui/ConfirmSheet';
+import Confirmation from '@/components/ui/Confirmation';
 import Stepper from '@/components/ui/Stepper';
 import { useAppDispatch } from '@/hooks/redux';
 import { usePrintNow } from '@/hooks/usePrintNow';
@@ -51,6 +51,24 @@ export default function PrinterSettingsSheet({
     onClose();
   }
 
+  if (isConfirmVisible) {
+    const closeConfirmation = () => setIsConfirmVisible(false);
+    return (
+      <BottomSheet
+        title={t('printer.settings.forgetTitle', { name })}
+        isVisible={isVisible}
+        onClose={closeConfirmation}
+      >
+        <Confirmation
+          message={t('printer.settings.forgetMessage')}
+          confirmLabel={t('printer.settings.forgetConfirm')}
+          onConfirm={() => dispatch(forgetPrinter())}
+          onClose={closeConfirmation}
+        />
+      </BottomSheet>
+    );
+  }
+
   return (
     <BottomSheet title={t('printer.settings.title')} isVisible={isVisible} onClose={onClose}>
       <Stepper
@@ -68,14 +86,6 @@ export default function PrinterSettingsSheet({
         label={t('printer.settings.forget')}
         variant="dangerText"
         onPress={() => setIsConfirmVisible(true)}
-      />
-      <ConfirmSheet
-        title={t('printer.settings.forgetTitle', { name })}
-        message={t('printer.settings.forgetMessage')}
-        confirmLabel={t('printer.settings.forgetConfirm')}
-        isVisible={isConfirmVisible}
-        onConfirm={() => dispatch(forgetPrinter())}
-        onClose={() => setIsConfirmVisible(false)}
       />
     </BottomSheet>
   );
