@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import LiveStrip from '@/components/Strip/LiveStrip';
-import AppText from '@/components/ui/AppText';
 import BottomSheet from '@/components/ui/BottomSheet';
 import Button from '@/components/ui/Button';
+import Confirmation from '@/components/ui/Confirmation';
 import IconButton from '@/components/ui/IconButton';
 import { colors, layout, radii, spacing } from '@/components/ui/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
@@ -38,7 +38,10 @@ export default function MaterialSheet({ content, onClose }: MaterialSheetProps) 
   const { height: windowHeight } = useWindowDimensions();
   const openPreview = useOpenPreview();
   const savedMaterial = useAppSelector((state) => findMaterial(state.materials.items, content));
-  const { draft: stickerGrid, updateDraft: updateStickerGrid } = useDraft('stickerGrid', INITIAL_STICKER_GRID);
+  const { draft: stickerGrid, updateDraft: updateStickerGrid } = useDraft(
+    'stickerGrid',
+    INITIAL_STICKER_GRID,
+  );
   const [step, setStep] = useState<'strip' | 'insert' | 'delete'>('strip');
   const document = buildMaterialStrip(content, stickerGrid, fileStore.getUri);
   const title = (content.kind === 'poem' && content.title) || t(`materials.names.${content.kind}`);
@@ -59,31 +62,56 @@ export default function MaterialSheet({ content, onClose }: MaterialSheetProps) 
   }
 
   return (
-    <BottomSheet title={step === 'strip' ? title : t(`materials.${step}`)} isVisible onClose={onClose}>
+    <BottomSheet
+      title={step === 'strip' ? title : t(`materials.${step}`)}
+      isVisible
+      onClose={onClose}
+    >
       {step === 'strip' && (
         <>
-          <ScrollView nestedScrollEnabled style={[styles.strip, { maxHeight: windowHeight * MAX_STRIP_HEIGHT_RATIO }]} contentContainerStyle={styles.stripContent}>
+          <ScrollView
+            nestedScrollEnabled
+            style={[styles.strip, { maxHeight: windowHeight * MAX_STRIP_HEIGHT_RATIO }]}
+            contentContainerStyle={styles.stripContent}
+          >
             <LiveStrip document={document} />
           </ScrollView>
-          {content.kind === 'emoji' && <StickerOptions grid={stickerGrid} onChange={updateStickerGrid} />}
+          {content.kind === 'emoji' && (
+            <StickerOptions grid={stickerGrid} onChange={updateStickerGrid} />
+          )}
           <View style={layout.row}>
             {savedMaterial ? (
-              <IconButton icon="trash-can-outline" label={t('materials.delete')} color={colors.actionText} onPress={() => setStep('delete')} />
+              <IconButton
+                icon="trash-can-outline"
+                label={t('materials.delete')}
+                color={colors.actionText}
+                onPress={() => setStep('delete')}
+              />
             ) : (
-              <IconButton icon="bookmark-plus-outline" label={t('materials.save')} onPress={handleSave} />
+              <IconButton
+                icon="bookmark-plus-outline"
+                label={t('materials.save')}
+                onPress={handleSave}
+              />
             )}
-            <Button label={t('materials.insert')} variant="secondary" onPress={() => setStep('insert')} style={layout.fill} />
+            <Button
+              label={t('materials.insert')}
+              variant="secondary"
+              onPress={() => setStep('insert')}
+              style={layout.fill}
+            />
             <Button label={t('common.preview')} onPress={handlePreview} style={layout.fill} />
           </View>
         </>
       )}
       {step === 'insert' && <NoteChooser content={content} onInserted={onClose} />}
       {step === 'delete' && (
-        <>
-          <AppText>{t('materials.deleteMessage')}</AppText>
-          <Button label={t('common.delete')} onPress={handleDelete} />
-          <Button label={t('common.cancel')} variant="secondary" onPress={() => setStep('strip')} />
-        </>
+        <Confirmation
+          message={t('materials.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          onConfirm={handleDelete}
+          onClose={() => setStep('strip')}
+        />
       )}
     </BottomSheet>
   );
