@@ -10,7 +10,7 @@ export const CHECKBOX = createSquare(24, { borderWidth: 2, borderRadius: 4 });
 
 export function createItemRow(leading: Child, item: string, font: PrintFont, trailing?: Child) {
   const alignWithFirstLine = (marker: Child) =>
-    marker && createBox({ height: LINE_HEIGHT, justifyContent: 'center' }, marker);
+    marker && createBox({ minHeight: LINE_HEIGHT, justifyContent: 'center' }, marker);
   return createRow(
     { alignItems: 'flex-start', gap: 12, paddingVertical: 10 },
     alignWithFirstLine(leading),

@@ -19,7 +19,7 @@ const OVERPRINT_OFFSETS = [
   { x: 0, y: -0.02 },
   { x: 0.036, y: -0.02 },
 ];
-/** Below this size, a vertical offset closes the gaps between the strokes of Chinese characters. */
+/** Below this size, a vertical offset closes the gaps between black strokes of Chinese text. */
 const MIN_VERTICAL_OVERPRINT_SIZE = 34;
 const BOLD_LETTER_SPACING_EM = 0.02;
 
@@ -52,7 +52,7 @@ export default function PrintText({ node }: { node: TextNode }) {
     includeFontPadding: false,
   };
   const offsets = OVERPRINT_OFFSETS.filter(
-    ({ y }) => y === 0 || size >= MIN_VERTICAL_OVERPRINT_SIZE,
+    ({ y }) => y === 0 || isInverted || size >= MIN_VERTICAL_OVERPRINT_SIZE,
   );
   const runs = renderRuns(node.text);
 

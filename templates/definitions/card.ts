@@ -33,7 +33,7 @@ const DETAIL_WIDTH = 15;
 
 /** Breaks an address that needs two lines at its @ sign instead of inside a word. */
 function wrapEmail(email: string): string {
-  return estimateTextWidth(email) > DETAIL_WIDTH ? email.replace('@', '\n@') : email;
+  return estimateTextWidth(email) > DETAIL_WIDTH ? email.replace('@', '@\n') : email;
 }
 
 function listDetails(contact: Contact) {

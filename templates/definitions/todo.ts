@@ -73,6 +73,7 @@ const DESIGNS = {
         const number = createText(String(index + 1).padStart(2, '0'), {
           font: 'song',
           size: 28,
+          lineHeight: 1.15,
           isBold: true,
         });
         return createBox(
