@@ -39,8 +39,8 @@ export function createStrokePaint(
   const paint = createFillPaint(scope, ink);
   paint.setStyle(scope.enums.PaintStyle.Stroke);
   paint.setStrokeWidth(width);
-  // Keeps right angles square and blunts anything sharper.
-  paint.setStrokeMiter(1.5);
+  // Keeps right angles square and bevels sharp ones. Native Skia truncates this to an integer.
+  paint.setStrokeMiter(2);
   if (dash) paint.setPathEffect(scope.trackObject(scope.skia.PathEffect.MakeDash(dash, 0)));
   return paint;
 }

@@ -99,6 +99,24 @@ describe('a long render', () => {
     expect(Math.max(...byteCounts)).toBeLessThan(1_000_000);
   });
 
+  test("disposes a block's Skia objects before it lays out the next block", async () => {
+    const context = await rasterContextPromise;
+    const events: string[] = [];
+    function createPaint() {
+      events.push('create');
+      const paint = context.skia.Paint();
+      jest.spyOn(paint, 'dispose').mockImplementation(() => void events.push('dispose'));
+      return paint;
+    }
+
+    await renderStrip(
+      { ...context, skia: { ...context.skia, Paint: createPaint } },
+      { blocks: [createBar(8), createBar(8)] },
+    );
+
+    expect(events).toEqual(['create', 'dispose', 'create', 'dispose']);
+  });
+
   test('reports progress up to 1', async () => {
     const onProgress = jest.fn();
     await renderStrip(await rasterContextPromise, document, { onProgress });

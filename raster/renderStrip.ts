@@ -1,5 +1,5 @@
 import type { MonoBitmap } from '@/types/bitmap';
-import type { StripDocument } from '@/types/strip';
+import type { StripBlock, StripDocument } from '@/types/strip';
 import {
   BYTES_PER_ROW,
   MAX_JOB_ROW_COUNT,
@@ -9,7 +9,7 @@ import {
 
 import { createBinarizer } from './binarize';
 import { createBitmap, sliceBitmap } from './bitmap';
-import { splitLayout, type Section } from './layout/layout';
+import { splitLayout, stackLayouts, type Layout, type Section } from './layout/layout';
 import { layOutBlocks } from './layout/layOutBlocks';
 import type { RasterContext } from './rasterContext';
 import { runInRenderScope, type RenderScope } from './renderScope';
@@ -19,7 +19,7 @@ const BAND_ROW_COUNT = 512;
 
 export interface RenderOptions {
   signal?: AbortSignal;
-  /** Receives the finished fraction of the rows. */
+  /** Receives the finished fraction of the document. */
   onProgress?: (fraction: number) => void;
 }
 
@@ -53,6 +53,37 @@ async function renderSection(
   }
 }
 
+async function renderLayout(
+  scope: RenderScope,
+  layout: Layout,
+  margin: number,
+  onProgress?: RenderOptions['onProgress'],
+): Promise<MonoBitmap> {
+  const bitmap = createBitmap(layout.height);
+  for (const section of layout.sections) {
+    await renderSection(scope, section, margin, bitmap, onProgress);
+  }
+  return bitmap;
+}
+
+/**
+ * Returns the layout of `block` as finished bits, and disposes its Skia objects. Native Skia reports
+ * each live paragraph and shader to Hermes as 1 MB, and Hermes aborts the app at 3 GB.
+ */
+function renderBlock(
+  { parent, yieldIfDue }: RenderScope,
+  block: StripBlock,
+  margin: number,
+  onProgress: RenderOptions['onProgress'],
+): Promise<Layout> {
+  return runInRenderScope(parent, async (blockScope) => {
+    const scope = { ...blockScope, yieldIfDue };
+    const layout = await layOutBlocks(scope, [block], STRIP_WIDTH_DOTS - 2 * margin);
+    const bitmap = await renderLayout(scope, layout, margin, onProgress);
+    return { ...layout, sections: [{ top: 0, height: layout.height, bitmap }] };
+  });
+}
+
 function addVerticalMargins(content: MonoBitmap, margin: number): MonoBitmap {
   const bitmap = createBitmap(content.rowCount + 2 * margin);
   bitmap.bytes.set(content.bytes, margin * BYTES_PER_ROW);
@@ -66,11 +97,13 @@ export function renderStrip(
   { signal, onProgress }: RenderOptions = {},
 ): Promise<MonoBitmap[]> {
   async function renderJobs(scope: RenderScope): Promise<MonoBitmap[]> {
-    const layout = await layOutBlocks(scope, blocks, STRIP_WIDTH_DOTS - 2 * margin);
-    const content = createBitmap(layout.height);
-    for (const section of layout.sections) {
-      await renderSection(scope, section, margin, content, onProgress);
+    const layouts: Layout[] = [];
+    for (const [index, block] of blocks.entries()) {
+      const reportProgress = (fraction: number) => onProgress?.((index + fraction) / blocks.length);
+      layouts.push(await renderBlock(scope, block, margin, reportProgress));
     }
+    const layout = stackLayouts(layouts);
+    const content = await renderLayout(scope, layout, margin);
     return splitLayout(layout, MAX_JOB_ROW_COUNT - 2 * margin)
       .map(({ startRow, endRow }) => sliceBitmap(content, startRow, endRow))
       .filter(({ bytes }) => bytes.some((byte) => byte !== 0))
