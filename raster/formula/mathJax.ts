@@ -1,3 +1,5 @@
+import './navigatorPolyfill';
+
 import { MathJaxMhchemFontExtension } from '@mathjax/mathjax-mhchem-font-extension/js/svg.js';
 import { MathJaxTexFont } from '@mathjax/mathjax-tex-font/js/svg.js';
 import type { LiteElement } from '@mathjax/src/js/adaptors/lite/Element.js';
