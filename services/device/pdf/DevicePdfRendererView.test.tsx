@@ -6,10 +6,7 @@ import { loadPdfRendererPage } from '../../loadPdfRendererPage';
 import DevicePdfRendererView from './DevicePdfRendererView';
 
 jest.mock('../../loadPdfRendererPage');
-jest.mock('react-native-webview', () => {
-  const { View } = jest.requireActual<typeof import('react-native')>('react-native');
-  return { WebView: (props: object) => <View testID="web-view" {...props} /> };
-});
+jest.mock('react-native-webview', () => jest.requireActual<object>('@/test/fakeWebViewModule'));
 
 function writeFile(name: string, text: string): string {
   const file = new File(Paths.document, name);
