@@ -26,20 +26,20 @@ export default function BrowserWebPageView({ url, ref, onProgress, onError }: We
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [html, setHtml] = useState<string>();
 
-  const loadHtml = useEffectEvent(async (signal: AbortSignal) => {
-    try {
-      const response = await fetch(url, { signal });
-      onProgress(0.5);
-      if (response.ok) setHtml(`<base href="${encodeURI(response.url)}">${await response.text()}`);
-      else onError(response.status);
-    } catch {
-      if (!signal.aborted) onError();
-    }
+  const handleResponse = useEffectEvent(async (response: Response) => {
+    onProgress(0.5);
+    if (response.ok) setHtml(`<base href="${encodeURI(response.url)}">${await response.text()}`);
+    else onError(response.status);
   });
+  const handleNetworkError = useEffectEvent(() => onError());
 
   useEffect(() => {
     const controller = new AbortController();
-    void loadHtml(controller.signal);
+    fetch(url, { signal: controller.signal })
+      .then((response) => handleResponse(response))
+      .catch(() => {
+        if (!controller.signal.aborted) handleNetworkError();
+      });
     return () => controller.abort();
   }, [url]);
 
