@@ -17,14 +17,21 @@ function renderView() {
   return { webView: screen.getByTestId('web-view'), onError };
 }
 
+function shouldLoadUrl(url: string): boolean {
+  const { onShouldStartLoadWithRequest } = renderView().webView.props as {
+    onShouldStartLoadWithRequest: (request: { url: string }) => boolean;
+  };
+  return onShouldStartLoadWithRequest({ url });
+}
+
 test.each(['https://example.com/a', 'http://example.com/', 'about:blank'])('loads %s', (url) => {
-  expect(fireEvent(renderView().webView, 'shouldStartLoadWithRequest', { url })).toBe(true);
+  expect(shouldLoadUrl(url)).toBe(true);
 });
 
 test.each(['weixin://open', 'intent://open#Intent;end', 'file:///slipwise.db', 'tel:123'])(
   'does not load %s',
   (url) => {
-    expect(fireEvent(renderView().webView, 'shouldStartLoadWithRequest', { url })).toBe(false);
+    expect(shouldLoadUrl(url)).toBe(false);
   },
 );
 
