@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import TemplateNameForm from '@/components/Template/TemplateNameForm';
 import BottomSheet from '@/components/ui/BottomSheet';
 import Button from '@/components/ui/Button';
-import ConfirmSheet from '@/components/ui/ConfirmSheet';
+import Confirmation from '@/components/ui/Confirmation';
 import type { SavedTemplate } from '@/db/schema';
 import { useAppDispatch } from '@/hooks/redux';
 import { removeTemplate, saveTemplate } from '@/redux/templatesSlice';
@@ -31,6 +31,20 @@ export default function ManageTemplateSheet({ template, onClose }: ManageTemplat
     showToast('success', t('templates.deleted'));
   }
 
+  if (isConfirming) {
+    const closeConfirmation = () => setIsConfirming(false);
+    return (
+      <BottomSheet title={t('templates.deleteTitle')} isVisible onClose={closeConfirmation}>
+        <Confirmation
+          message={t('templates.deleteMessage', { name: template.name })}
+          confirmLabel={t('common.delete')}
+          onConfirm={handleDelete}
+          onClose={closeConfirmation}
+        />
+      </BottomSheet>
+    );
+  }
+
   return (
     <BottomSheet title={template.name} isVisible onClose={onClose}>
       <TemplateNameForm
@@ -42,14 +56,6 @@ export default function ManageTemplateSheet({ template, onClose }: ManageTemplat
         icon="trash-can-outline"
         variant="dangerText"
         onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        title={t('templates.deleteTitle')}
-        message={t('templates.deleteMessage', { name: template.name })}
-        confirmLabel={t('common.delete')}
-        isVisible={isConfirming}
-        onConfirm={handleDelete}
-        onClose={() => setIsConfirming(false)}
       />
     </BottomSheet>
   );

@@ -57,7 +57,11 @@ export default function OffscreenCapture({ node, onCapture }: OffscreenCapturePr
       <View
         testID="capture-content"
         onLayout={handleContentLayout}
-        style={[styles.content, { transform: [{ scale: 1 / pixelRatio }] }]}
+        // `scale` also scales the z axis, and iOS's renderInContext supports no 3D transform.
+        style={[
+          styles.content,
+          { transform: [{ scaleX: 1 / pixelRatio }, { scaleY: 1 / pixelRatio }] },
+        ]}
       >
         <PrintView node={node} />
       </View>
