@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import PreviewButton from '@/components/Pdf/PreviewButton';
-import PrintOptions from '@/components/Pdf/PrintOptions';
+import PdfPageOptions from '@/components/Pdf/PdfPageOptions';
 import { usePdfPrint } from '@/components/Pdf/usePdfPrint';
 import Screen from '@/components/Screen';
 import Button from '@/components/ui/Button';
@@ -63,7 +63,7 @@ export default function PageSelectionStep({
         onChange={(pageNumbers) => handleRangeChange(formatPageRange(pageNumbers))}
       />
       <Card>
-        <PrintOptions pdfPrint={pdfPrint} onRangeChange={handleRangeChange} />
+        <PdfPageOptions pdfPrint={pdfPrint} onRangeChange={handleRangeChange} />
       </Card>
       <PageStrip
         renderer={renderer}

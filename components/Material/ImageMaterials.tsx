@@ -7,7 +7,7 @@ import { useServices } from '@/hooks/useServices';
 import type { ImageContent } from '@/types/material';
 
 import PagedItems from './PagedItems';
-import TileGrid from './TileGrid';
+import MaterialGrid from './MaterialGrid';
 
 interface ImageMaterialsProps {
   savedImages: ImageContent[];
@@ -19,18 +19,30 @@ export default function ImageMaterials({ savedImages, onSelect }: ImageMaterials
   const { fileStore } = useServices();
 
   if (savedImages.length === 0) {
-    return <EmptyState icon="image-multiple-outline" title={t('materials.images.emptyTitle')} message={t('materials.images.emptyMessage')} />;
+    return (
+      <EmptyState
+        icon="image-multiple-outline"
+        title={t('materials.images.emptyTitle')}
+        message={t('materials.images.emptyMessage')}
+      />
+    );
   }
   return (
     <PagedItems
       items={savedImages}
       renderItems={(images) => (
-        <TileGrid
+        <MaterialGrid
           items={images}
           columnCount={3}
           getLabel={(_, index) => t('materials.images.label', { position: index + 1 })}
           renderItem={({ path }) => (
-            <Image source={fileStore.getUri(path)} alt="" cachePolicy="memory" contentPosition="top" style={StyleSheet.absoluteFill} />
+            <Image
+              source={fileStore.getUri(path)}
+              alt=""
+              cachePolicy="memory"
+              contentPosition="top"
+              style={StyleSheet.absoluteFill}
+            />
           )}
           onSelect={onSelect}
         />

@@ -11,7 +11,7 @@ import { useViewFonts } from '@/components/ViewCapture/useViewFonts';
 import { listStickers, STICKER_CATEGORIES, type StickerCategory } from '@/journal/stickers';
 import type { EmojiContent } from '@/types/material';
 
-import TileGrid from './TileGrid';
+import MaterialGrid from './MaterialGrid';
 
 interface StickerMaterialsProps {
   savedStickers: EmojiContent[];
@@ -25,7 +25,7 @@ export default function StickerMaterials({ savedStickers, onSelect }: StickerMat
 
   function renderGrid(stickers: string[]) {
     return (
-      <TileGrid
+      <MaterialGrid
         items={stickers}
         columnCount={5}
         getLabel={(text) => text}
@@ -45,9 +45,19 @@ export default function StickerMaterials({ savedStickers, onSelect }: StickerMat
         </>
       )}
       <View role="radiogroup" aria-label={t('materials.stickers.category')}>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={layout.row}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={layout.row}
+        >
           {STICKER_CATEGORIES.map((value) => (
-            <Chip key={value} role="radio" label={t(`materials.stickers.categories.${value}`)} isSelected={value === category} onPress={() => setCategory(value)} />
+            <Chip
+              key={value}
+              role="radio"
+              label={t(`materials.stickers.categories.${value}`)}
+              isSelected={value === category}
+              onPress={() => setCategory(value)}
+            />
           ))}
         </ScrollView>
       </View>

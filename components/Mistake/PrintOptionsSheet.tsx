@@ -16,7 +16,12 @@ interface PrintOptionsSheetProps {
   onClose: () => void;
 }
 
-export default function PrintOptionsSheet({ questionCount, isVisible, onPreview, onClose }: PrintOptionsSheetProps) {
+export default function PrintOptionsSheet({
+  questionCount,
+  isVisible,
+  onPreview,
+  onClose,
+}: PrintOptionsSheetProps) {
   const { t } = useTranslation();
   const { options, updateOptions } = usePrintQuestions();
   const hasAnswers = options.answerPosition !== 'none';
@@ -27,7 +32,11 @@ export default function PrintOptionsSheet({ questionCount, isVisible, onPreview,
   }
 
   return (
-    <BottomSheet title={t('mistakes.print.title', { count: questionCount })} isVisible={isVisible} onClose={onClose}>
+    <BottomSheet
+      title={t('mistakes.print.title', { count: questionCount })}
+      isVisible={isVisible}
+      onClose={onClose}
+    >
       <SegmentedControl
         label={t('mistakes.print.content')}
         options={[
@@ -42,7 +51,9 @@ export default function PrintOptionsSheet({ questionCount, isVisible, onPreview,
           label={t('mistakes.print.tearOff')}
           description={t('mistakes.print.tearOffHint')}
           value={options.answerPosition === 'tearOff'}
-          onChange={(isTearOff) => updateOptions({ answerPosition: isTearOff ? 'tearOff' : 'inline' })}
+          onChange={(isTearOff) =>
+            updateOptions({ answerPosition: isTearOff ? 'tearOff' : 'inline' })
+          }
         />
       )}
       <Stepper
@@ -53,7 +64,7 @@ export default function PrintOptionsSheet({ questionCount, isVisible, onPreview,
         max={MAX_WORK_LINE_COUNT}
         onChange={(workLineCount) => updateOptions({ workLineCount })}
       />
-      <Button label={t('common.preview')} icon="printer" onPress={handlePreview} />
+      <Button label={t('common.preview')} icon="printer-eye" onPress={handlePreview} />
     </BottomSheet>
   );
 }

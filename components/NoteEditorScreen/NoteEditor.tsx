@@ -66,7 +66,7 @@ export default function NoteEditor({ initialNote }: { initialNote: Note }) {
         />
         <Button
           label={t('common.preview')}
-          icon="printer"
+          icon="printer-eye"
           isDisabled={blocks.length === 0}
           onPress={handlePreview}
           style={layout.fill}

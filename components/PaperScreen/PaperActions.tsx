@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import PreviewButton from '@/components/Pdf/PreviewButton';
-import PrintOptions from '@/components/Pdf/PrintOptions';
+import PdfPageOptions from '@/components/Pdf/PdfPageOptions';
 import { usePdfPrint } from '@/components/Pdf/usePdfPrint';
 import BottomSheet from '@/components/ui/BottomSheet';
 import Button from '@/components/ui/Button';
@@ -40,7 +40,7 @@ export default function PaperActions(props: PaperActionsProps) {
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       >
-        <PrintOptions pdfPrint={pdfPrint} onRangeChange={setRangeText} />
+        <PdfPageOptions pdfPrint={pdfPrint} onRangeChange={setRangeText} />
         <Button
           label={t('common.done')}
           variant="success"

@@ -24,10 +24,10 @@ async function createAppWithCachedPaper() {
 }
 
 async function renderList({ store }: TestApp, filter: PaperFilter = {}) {
-  const wrapper = ({ children }: { children: ReactNode }) => (
+  const StoreProvider = ({ children }: { children: ReactNode }) => (
     <Provider store={store}>{children}</Provider>
   );
-  const hook = renderHook(usePaperList, { wrapper, initialProps: filter });
+  const hook = renderHook(usePaperList, { wrapper: StoreProvider, initialProps: filter });
   await waitFor(() => expect(hook.result.current.isLoading).toBe(false));
   return hook;
 }

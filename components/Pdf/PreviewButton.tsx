@@ -24,7 +24,7 @@ export default function PreviewButton({ pdfPrint }: { pdfPrint: PdfPrint }) {
   return (
     <Button
       label={count > 0 ? t('documents.preview', { count }) : t('common.preview')}
-      icon="printer"
+      icon="printer-eye"
       isDisabled={count === 0}
       onPress={() => previewPages(pageNumbers)}
     />

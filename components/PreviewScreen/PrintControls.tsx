@@ -20,7 +20,7 @@ import type { PrintRequest } from '@/types/strip';
 import { getLengthMm, MAX_JOB_LENGTH_MM } from '@/utils/stripGeometry';
 
 import PendingJobs from './PendingJobs';
-import PrintOptions from './PrintOptions';
+import PrintJobOptions from './PrintJobOptions';
 import { useRenderAll } from './useRenderAll';
 
 interface PrintControlsProps {
@@ -76,7 +76,7 @@ export default function PrintControls({ request, shownBitmaps }: PrintControlsPr
       )}
       {pendingJobs.length > 0 && <PendingJobs jobs={pendingJobs} />}
       {!isBusy && (
-        <PrintOptions
+        <PrintJobOptions
           density={density}
           copyCount={copyCount}
           onDensityChange={handleDensityChange}

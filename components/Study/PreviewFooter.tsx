@@ -27,7 +27,7 @@ export default function PreviewFooter({ document, children, ...request }: Previe
       {children}
       <Button
         label={t('common.preview')}
-        icon="printer"
+        icon="printer-eye"
         isDisabled={!document}
         onPress={handlePress}
         style={layout.fill}

@@ -99,7 +99,7 @@ export default function TemplateEditorScreen({ kind, savedTemplate }: TemplateEd
         />
         <Button
           label={t('common.preview')}
-          icon="eye-outline"
+          icon="printer-eye"
           isBusy={preview.isRunning}
           onPress={preview.runAction}
           style={layout.fill}

@@ -9,7 +9,7 @@ import { getTemplateDraftKey } from '@/redux/templatesSlice';
 import { listDesigns } from '@/templates/definitions';
 import type { GalleryKind, OptionName } from '@/types/template';
 
-import TileGrid from './TileGrid';
+import TemplateGrid from './TemplateGrid';
 
 const THUMBNAIL_STYLES: Record<GalleryKind, { height: number; tone: Tone }> = {
   label: { height: 96, tone: 'green' },
@@ -28,7 +28,7 @@ export default function DesignGrid({ kind }: { kind: GalleryKind }) {
   }
 
   return (
-    <TileGrid
+    <TemplateGrid
       tiles={listDesigns(kind).map((design) => ({
         key: design,
         name: t(`templates.options.${design}`),

@@ -12,7 +12,7 @@ import type { SavedTemplate } from '@/db/schema';
 import { useAppSelector } from '@/hooks/redux';
 
 import ManageTemplateSheet from './ManageTemplateSheet';
-import TileGrid from './TileGrid';
+import TemplateGrid from './TemplateGrid';
 
 export default function SavedTemplateGrid({ onBrowse }: { onBrowse: () => void }) {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export default function SavedTemplateGrid({ onBrowse }: { onBrowse: () => void }
   }
   return (
     <>
-      <TileGrid
+      <TemplateGrid
         tiles={templates.map((template) => ({
           key: template.id,
           name: template.name,

@@ -9,19 +9,19 @@ import { useAppSelector } from '@/hooks/redux';
 import { selectSupportsDensity } from '@/redux/savedPrintersSlice';
 import { MAX_COPY_COUNT, type Density } from '@/types/print';
 
-interface PrintOptionsProps {
+interface PrintJobOptionsProps {
   density: Density;
   copyCount: number;
   onDensityChange: (density: Density) => void;
   onCopyCountChange: (copyCount: number) => void;
 }
 
-export default function PrintOptions({
+export default function PrintJobOptions({
   density,
   copyCount,
   onDensityChange,
   onCopyCountChange,
-}: PrintOptionsProps) {
+}: PrintJobOptionsProps) {
   const { t } = useTranslation();
   const supportsDensity = useAppSelector(selectSupportsDensity);
   return (

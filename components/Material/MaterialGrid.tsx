@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import HapticPressable from '@/components/ui/HapticPressable';
 import { colors, radii, spacing } from '@/components/ui/theme';
 
-interface TileGridProps<Item> {
+interface MaterialGridProps<Item> {
   items: Item[];
   columnCount: number;
   getLabel: (item: Item, index: number) => string;
@@ -12,12 +12,25 @@ interface TileGridProps<Item> {
   onSelect: (item: Item) => void;
 }
 
-export default function TileGrid<Item>({ items, columnCount, getLabel, renderItem, onSelect }: TileGridProps<Item>) {
+export default function MaterialGrid<Item>({
+  items,
+  columnCount,
+  getLabel,
+  renderItem,
+  onSelect,
+}: MaterialGridProps<Item>) {
   return (
     <View style={styles.grid}>
       {items.map((item, index) => (
-        <View key={index} style={[styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}>
-          <HapticPressable aria-label={getLabel(item, index)} onPress={() => onSelect(item)} style={styles.tile}>
+        <View
+          key={index}
+          style={[styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}
+        >
+          <HapticPressable
+            aria-label={getLabel(item, index)}
+            onPress={() => onSelect(item)}
+            style={styles.tile}
+          >
             {renderItem(item)}
           </HapticPressable>
         </View>

@@ -7,12 +7,12 @@ import type { PdfPrint } from './usePdfPrint';
 
 const MAX_RANGE_LENGTH = 200;
 
-interface PrintOptionsProps {
+interface PdfPageOptionsProps {
   pdfPrint: PdfPrint;
   onRangeChange: (rangeText: string) => void;
 }
 
-export default function PrintOptions({ pdfPrint, onRangeChange }: PrintOptionsProps) {
+export default function PdfPageOptions({ pdfPrint, onRangeChange }: PdfPageOptionsProps) {
   const { t } = useTranslation();
   const { pageCount, pageNumbers, rangeText, settings, updateSettings } = pdfPrint;
 

@@ -32,7 +32,7 @@ function renderTile({ item: { name, thumbnail, onPress, action } }: { item: Tile
   );
 }
 
-export default function TileGrid({ tiles }: { tiles: Tile[] }) {
+export default function TemplateGrid({ tiles }: { tiles: Tile[] }) {
   return (
     <FlatList
       data={tiles}
