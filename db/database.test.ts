@@ -71,3 +71,21 @@ test('a rollback does not affect a concurrent transaction', async () => {
 
   expect(await executeSql('SELECT id FROM parents', [])).toEqual([[1], [3]]);
 });
+
+test('truncateLog runs its checkpoint after the open transaction', async () => {
+  const executeSql = jest.fn(await openMemoryConnection());
+  const database = await createDatabase(executeSql, [FIRST_MIGRATION]);
+  executeSql.mockClear();
+
+  await Promise.all([
+    database.runTransaction((transaction) => transaction.run(sql`DELETE FROM parents`)),
+    database.truncateLog(),
+  ]);
+
+  expect(executeSql.mock.calls.map(([statement]) => statement)).toEqual([
+    'begin',
+    'DELETE FROM parents',
+    'commit',
+    'PRAGMA wal_checkpoint(TRUNCATE)',
+  ]);
+});

@@ -18,6 +18,8 @@ export interface AppDatabase {
   runTransaction: <Result>(
     operation: (transaction: Transaction) => Promise<Result>,
   ) => Promise<Result>;
+  /** Empties the write-ahead log. Until then, it and the main file retain deleted rows. */
+  truncateLog: () => Promise<void>;
 }
 
 const CONNECTION_PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON'];
@@ -37,6 +39,9 @@ export async function createDatabase(
   const mutex = new Mutex();
   const database: AppDatabase = {
     runTransaction: (operation) => mutex.runExclusive(() => connection.transaction(operation)),
+    async truncateLog() {
+      await mutex.runExclusive(() => executeSql('PRAGMA wal_checkpoint(TRUNCATE)', []));
+    },
   };
 
   // A migration that rebuilds a table drops the old one, which would cascade to its child rows.

@@ -76,3 +76,15 @@ test('an interrupted erasure is completed at the next launch', async () => {
   expect(await services.tokenStore.getToken()).toBeNull();
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
+
+test('an erasure truncates the write-ahead log after it deletes the rows', async () => {
+  const { store, services } = await createAppWithRecords();
+  let questionCountAtTruncation: number | undefined;
+  jest.spyOn(services.database, 'truncateLog').mockImplementation(async () => {
+    questionCountAtTruncation = (await countRecords(services.database)).questionCount;
+  });
+
+  await store.dispatch(eraseLocalData()).unwrap();
+
+  expect(questionCountAtTruncation).toBe(0);
+});

@@ -16,6 +16,8 @@ export async function eraseStoredData({
   await AsyncStorage.setItem(PENDING_ERASURE_KEY, 'true');
   await tokenStore.deleteToken();
   await deleteAllRows(database);
+  await database.truncateLog();
+  await Image.clearMemoryCache();
   await Image.clearDiskCache();
   await fileStore.deleteAllFiles();
   // Last, because it also removes the marker.

@@ -6,7 +6,7 @@ import type { AppServices } from '../types';
 import { BlePlxTransport } from './bluetooth/BlePlxTransport';
 import { createDeviceRasterContext } from './createDeviceRasterContext';
 import { deviceReminders } from './deviceReminders';
-import { deleteTemporaryFiles, deviceFileStore } from './deviceFileStore';
+import { deleteStaleFiles, deviceFileStore } from './deviceFileStore';
 import { deviceSystem } from './deviceSystem';
 import DeviceWebPageView from './DeviceWebPageView';
 import { mlKitTextRecognizer } from './mlKitTextRecognizer';
@@ -14,7 +14,7 @@ import { deviceDocumentService } from './pdf/deviceDocumentService';
 import { secureTokenStore } from './secureTokenStore';
 
 export async function createDeviceServices(apiUrl: string): Promise<AppServices> {
-  deleteTemporaryFiles();
+  await deleteStaleFiles();
   return {
     bankApi: createBankApi(apiUrl, secureTokenStore.getToken),
     database: await openDatabase(),

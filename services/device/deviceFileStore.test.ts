@@ -1,6 +1,7 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
-import { deleteTemporaryFiles, deviceFileStore } from './deviceFileStore';
+import { deleteStaleFiles, deviceFileStore } from './deviceFileStore';
 
 const BYTES = new Uint8Array([1, 2, 3]);
 
@@ -9,6 +10,8 @@ function createCacheFile(path: string): File {
   file.create({ intermediates: true, overwrite: true });
   return file;
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('writeFile creates the parent directories', async () => {
   await deviceFileStore.writeFile('photos/page.jpg', BYTES);
@@ -28,12 +31,34 @@ test('deleteFile accepts a missing file', async () => {
   await expect(deviceFileStore.deleteFile('photos/missing.jpg')).resolves.toBeUndefined();
 });
 
-test('deleteTemporaryFiles deletes the copies that pickers made', () => {
+test('deleteStaleFiles deletes the copies that pickers made', async () => {
   const pickedFile = createCacheFile('ImagePicker/photo.jpg');
 
-  deleteTemporaryFiles();
+  await deleteStaleFiles();
 
   expect(pickedFile.exists).toBe(false);
+});
+
+test('deleteStaleFiles resolves when a directory cannot be deleted', async () => {
+  createCacheFile('ImagePicker/photo.jpg');
+  const deleteDirectory = jest.spyOn(Directory.prototype, 'delete').mockImplementation(() => {
+    throw new Error('Injected deletion failure');
+  });
+
+  await deleteStaleFiles();
+
+  expect(deleteDirectory).toHaveBeenCalled();
+});
+
+test("deleteAllFiles deletes the web view's cookies and cache on Android", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const cookieFile = new File(Paths.document.parentDirectory, 'app_webview/Default/Cookies');
+  cookieFile.create({ intermediates: true });
+  const files = [cookieFile, createCacheFile('WebView/Default/index')];
+
+  await deviceFileStore.deleteAllFiles();
+
+  expect(files.filter((file) => file.exists)).toEqual([]);
 });
 
 test('deleteAllFiles deletes stored, temporary and picked files', async () => {

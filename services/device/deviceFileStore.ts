@@ -1,5 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { FileStore } from '../types';
 
@@ -38,12 +39,24 @@ function runAsPromise<Result>(operation: () => Result): Promise<Result> {
   return new Promise((resolve) => resolve(operation()));
 }
 
-export function deleteTemporaryFiles(): void {
+function deleteTemporaryFiles(): void {
   for (const name of CACHE_DIRECTORY_NAMES) deleteIfExists(new Directory(Paths.cache, name));
   // On iOS the image picker can write to the root of the cache.
   for (const entry of Paths.cache.list()) {
     if (entry instanceof File && !entry.name.startsWith(BUNDLED_ASSET_PREFIX)) entry.delete();
   }
+}
+
+/** Android's web view writes cookies and site data to disk despite its `incognito` prop. */
+function deleteWebViewFiles(): void {
+  if (Platform.OS !== 'android') return;
+  deleteIfExists(new Directory(Paths.document.parentDirectory, 'app_webview', 'Default'));
+  deleteIfExists(new Directory(Paths.cache, 'WebView', 'Default'));
+}
+
+/** Deletes the temporary files of earlier launches. Never rejects: the next launch tries again. */
+export async function deleteStaleFiles(): Promise<void> {
+  await Promise.allSettled([runAsPromise(deleteTemporaryFiles)]);
 }
 
 export const deviceFileStore: FileStore = {
@@ -69,5 +82,6 @@ export const deviceFileStore: FileStore = {
     runAsPromise(() => {
       deleteIfExists(new Directory(Paths.document, STORE_DIRECTORY_NAME));
       deleteTemporaryFiles();
+      deleteWebViewFiles();
     }),
 };

@@ -23,6 +23,7 @@ async function launchProcess(services: AppServices, { transport, clock }: Printe
   let isRunning = true;
   const printerLink = new BlePrinterLink(transport, clock);
   const database: AppDatabase = {
+    ...services.database,
     runTransaction: (operation) =>
       isRunning ? services.database.runTransaction(operation) : new Promise(() => undefined),
   };
