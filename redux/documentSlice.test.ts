@@ -1,5 +1,6 @@
 import { MAX_DOCUMENT_BYTE_COUNT } from '@/pdf/limits';
 import type { DocumentFormat } from '@/pdf/pickDocument';
+import { abortDuringWrite } from '@/test/abortDuringWrite';
 import { createTestApp, type TestApp } from '@/test/createTestApp';
 import { SAMPLE_PDF } from '@/test/FakeBankApi';
 
@@ -52,4 +53,17 @@ test('keeps the open document when a conversion fails', async () => {
   app.services.bankApi.failureCode = 'too_many_pages';
   await expect(importFile(app, 'pptx')).rejects.toMatchObject({ code: 'too_many_pages' });
   expect(app.store.getState().document.openDocument).toEqual(openDocument);
+});
+
+test("keeps only the open document's file when an import is aborted during its write", async () => {
+  const app = await createTestApp();
+  const { fileStore } = app.services;
+  const { path } = await importFile(app, 'pdf');
+  const uri = await fileStore.writeTemporaryFile(SAMPLE_PDF, 'pdf');
+
+  await abortDuringWrite(fileStore, () =>
+    app.store.dispatch(importDocument({ file: { uri, name: 'other.pdf', format: 'pdf' } })),
+  );
+
+  expect(fileStore.listPaths()).toEqual([path]);
 });

@@ -1,4 +1,4 @@
-import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { TransferOptions } from '@/api/bankApi';
 import { assertCompletePdf } from '@/pdf/assertCompletePdf';
@@ -41,13 +41,21 @@ async function readPdf(
   return bytes;
 }
 
-export const closeDocument = createAppThunk(
-  'document/close',
-  async (_, { extra, getState }): Promise<void> => {
-    const { openDocument } = getState().document;
-    if (openDocument) await deleteFiles(extra.fileStore, [openDocument.path]);
+const setOpenDocument = createAction<OpenDocument | null>('document/setOpenDocument');
+
+/** Deletes the previous file only after the state has stopped referring to it. */
+const replaceDocument = createAppThunk(
+  'document/replace',
+  async (document: OpenDocument | null, { dispatch, extra, getState }): Promise<void> => {
+    const previousDocument = getState().document.openDocument;
+    dispatch(setOpenDocument(document));
+    if (previousDocument) await deleteFiles(extra.fileStore, [previousDocument.path]);
   },
 );
+
+export function closeDocument() {
+  return replaceDocument(null);
+}
 
 /** Makes a picked file the open document. Word and PowerPoint files are converted by the server. */
 export const importDocument = createAppThunk<
@@ -55,11 +63,15 @@ export const importDocument = createAppThunk<
   { file: PickedDocument } & Pick<TransferOptions, 'onProgress'>
 >('document/import', async ({ file, onProgress }, { dispatch, extra, signal }) => {
   const bytes = await readPdf(file, extra, { signal, onProgress });
-  if (signal.aborted) throw new AppError('cancelled', 'The import was aborted');
   const path = `documents/${nanoid()}.pdf`;
   await extra.fileStore.writeFile(path, bytes);
-  await dispatch(closeDocument());
-  return { name: file.name, format: file.format, path };
+  if (signal.aborted) {
+    await deleteFiles(extra.fileStore, [path]);
+    throw new AppError('cancelled', 'The import was aborted');
+  }
+  const document = { name: file.name, format: file.format, path };
+  await dispatch(replaceDocument(document));
+  return document;
 });
 
 const initialState: DocumentState = { openDocument: null, rangeText: null };
@@ -73,12 +85,10 @@ const documentSlice = createSlice({
     },
   },
   extraReducers(builder) {
-    builder
-      .addCase(importDocument.fulfilled, (_state, action) => ({
-        ...initialState,
-        openDocument: action.payload,
-      }))
-      .addCase(closeDocument.fulfilled, () => initialState);
+    builder.addCase(setOpenDocument, (_state, action) => ({
+      ...initialState,
+      openDocument: action.payload,
+    }));
   },
 });
 

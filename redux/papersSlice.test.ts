@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { abortDuringWrite } from '@/test/abortDuringWrite';
 import { createTestApp } from '@/test/createTestApp';
 import { SAMPLE_PAPER, SAMPLE_PDF } from '@/test/FakeBankApi';
 
@@ -62,6 +63,15 @@ test('keeps the earlier copy when its replacement is broken', async () => {
   services.bankApi.pdf = new Uint8Array();
   await startDownload();
   expect(services.fileStore.listPaths()).toEqual([path]);
+});
+
+test('lists the stored file when a replacement is aborted during its write', async () => {
+  const { services, startDownload, listCachedPapers } = await createPaperApp();
+  await startDownload();
+
+  await abortDuringWrite(services.fileStore, startDownload);
+
+  expect(listCachedPapers().map(({ path }) => path)).toEqual(services.fileStore.listPaths());
 });
 
 test('clears the list and the files', async () => {

@@ -1,4 +1,4 @@
-import { createSlice, nanoid } from '@reduxjs/toolkit';
+import { createAction, createSlice, nanoid } from '@reduxjs/toolkit';
 
 import type { ExamPaper, PaperQuery, TransferOptions } from '@/api/bankApi';
 import { assertCompletePdf } from '@/pdf/assertCompletePdf';
@@ -16,6 +16,8 @@ interface PapersState {
   cachedPapers: CachedPaper[];
 }
 
+const addCachedPaper = createAction<CachedPaper>('papers/addCachedPaper');
+
 export const fetchPapers = createAppThunk<ExamPaper[], PaperQuery>(
   'papers/fetch',
   (query, { extra, signal }) => extra.bankApi.listPapers(query, signal),
@@ -27,14 +29,17 @@ export const downloadPaper = createAppThunk<
   { paper: ExamPaper } & Pick<TransferOptions, 'onProgress'>
 >(
   'papers/download',
-  async ({ paper, onProgress }, { extra: { bankApi, fileStore }, getState, signal }) => {
+  async ({ paper, onProgress }, { dispatch, extra: { bankApi, fileStore }, getState, signal }) => {
     const bytes = await bankApi.downloadPaper(paper.pdfUrl, { signal, onProgress });
     assertCompletePdf(bytes);
     const path = `papers/${nanoid()}.pdf`;
     await fileStore.writeFile(path, bytes);
     const earlierCopy = selectCachedPaper(getState(), paper.id);
+    const cachedPaper = { ...paper, path, byteCount: bytes.length };
+    // An aborted thunk runs to its end, but dispatches no `fulfilled` action.
+    dispatch(addCachedPaper(cachedPaper));
     if (earlierCopy) await deleteFiles(fileStore, [earlierCopy.path]);
-    return { ...paper, path, byteCount: bytes.length };
+    return cachedPaper;
   },
 );
 
@@ -54,7 +59,7 @@ const papersSlice = createSlice({
   reducers: {},
   extraReducers(builder) {
     builder
-      .addCase(downloadPaper.fulfilled, (state, { payload: paper }) => {
+      .addCase(addCachedPaper, (state, { payload: paper }) => {
         state.cachedPapers = [paper, ...state.cachedPapers.filter(({ id }) => id !== paper.id)];
       })
       .addCase(clearPaperCache.fulfilled, () => initialState);
