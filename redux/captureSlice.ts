@@ -6,6 +6,8 @@ import type { MistakeReason } from '@/types/mistake';
 import { DEFAULT_PAGE_SETTINGS, type PageSettings } from '@/types/page';
 import type { CropRect, StoredPhoto } from '@/types/photo';
 
+import { removeQuestions } from './mistakesSlice';
+
 /** The details of a question. All but the reason carry over to the next one. */
 export interface CaptureDetails {
   subject: Subject | null;
@@ -120,6 +122,11 @@ const captureSlice = createSlice({
     clearSavedQuestions(state) {
       state.savedQuestionIds = [];
     },
+  },
+  extraReducers(builder) {
+    builder.addCase(removeQuestions.fulfilled, (state, { meta: { arg: deletedIds } }) => {
+      state.savedQuestionIds = state.savedQuestionIds.filter((id) => !deletedIds.includes(id));
+    });
   },
 });
 

@@ -39,7 +39,7 @@ test('a kept photo is saved with literal text, due today', async () => {
   });
 });
 
-test('a picked match is copied, and the photo is kept', async () => {
+test('a picked match is copied', async () => {
   store.dispatch(chooseCaptureMatch(SAMPLE_MATCH));
 
   const question = await saveQuestion();
@@ -50,7 +50,14 @@ test('a picked match is copied, and the photo is kept', async () => {
     answerText: SAMPLE_MATCH.answer,
     bankQuestionId: 'q81',
   });
-  expect(services.fileStore.listPaths()).toContain(question.photoPath);
+});
+
+test('the photo is kept beside a picked match', async () => {
+  store.dispatch(chooseCaptureMatch(SAMPLE_MATCH));
+
+  const { photoPath } = await saveQuestion();
+
+  expect(services.fileStore.listPaths()).toContain(photoPath);
 });
 
 test('the figure of a match is stored on the phone', async () => {
@@ -68,15 +75,19 @@ test('a figure that cannot be downloaded is marked missing', async () => {
   expect(await saveQuestion()).toMatchObject({ figurePath: null, figureIsMissing: true });
 });
 
-test('crops of one photo share its file, and the draft leaves none', async () => {
+test('crops of one photo share its file', async () => {
   const first = await saveQuestion();
   const second = await saveQuestion();
 
+  expect(second.photoPath).toBe(first.photoPath);
+});
+
+test('finishing deletes only the draft photo', async () => {
+  const { photoPath, thumbnailPath } = await saveQuestion();
+
   await store.dispatch(finishCapture());
 
-  expect(new Set(services.fileStore.listPaths())).toEqual(
-    new Set([first.photoPath, first.thumbnailPath, second.thumbnailPath]),
-  );
+  expect(new Set(services.fileStore.listPaths())).toEqual(new Set([photoPath, thumbnailPath]));
 });
 
 test('subject, grade and tags carry over, and the reason does not', async () => {
@@ -113,6 +124,15 @@ test('the draft photo outlives the deletion of its saved question', async () => 
   const { photoPath } = await saveQuestion();
 
   expect(services.fileStore.listPaths()).toContain(photoPath);
+});
+
+test('a deleted question leaves the list of saved questions', async () => {
+  const first = await saveQuestion();
+  const second = await saveQuestion();
+
+  await store.dispatch(removeQuestions([first.id]));
+
+  expect(store.getState().capture.savedQuestionIds).toEqual([second.id]);
 });
 
 test('a failed write changes neither the draft nor the stored files', async () => {
