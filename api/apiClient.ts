@@ -44,7 +44,7 @@ export function createApiClient(
 
   return async function sendRequest<Body>(config: AxiosRequestConfig) {
     // A URL taken from a response can name another host, which must not receive the token.
-    const isApiOrigin = client.getUri(config).startsWith(`${new URL(apiUrl).origin}/`);
+    const isApiOrigin = new URL(client.getUri(config), apiUrl).origin === new URL(apiUrl).origin;
     const token = isApiOrigin ? await getToken() : null;
     const headers = axios.AxiosHeaders.from(config.headers as Record<string, string> | undefined);
     if (token !== null) headers.setAuthorization(`Bearer ${token}`);

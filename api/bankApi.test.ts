@@ -31,6 +31,15 @@ test('sends the token to the API', async () => {
   expect(requests[0].headers.authorization).toBe('Bearer secret');
 });
 
+test('sends the token when apiUrl is not in canonical form', async () => {
+  const { url, requests } = await startServer();
+  const bankApi = createBankApi(url.toUpperCase(), () => Promise.resolve('secret'));
+
+  await bankApi.searchQuestions({ q: 'x' });
+
+  expect(requests[0].headers.authorization).toBe('Bearer secret');
+});
+
 test('does not send the token to another origin', async () => {
   const { bankApi } = await startServer();
   const otherOrigin = await startServer();
