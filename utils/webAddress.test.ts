@@ -7,6 +7,7 @@ it.each([
   ['HTTP://example.com', 'http://example.com/'],
   ['https：／／www。example。com', 'https://www.example.com/'],
   ['【菜谱】https://example.com/a，快来看', 'https://example.com/a'],
+  ['https://example.com/a，快来看', 'https://example.com/a'],
   ['example.com/?next=https://example.org', 'https://example.com/?next=https://example.org'],
 ])('parses %j', (input, expectedUrl) => {
   expect(parseWebAddress(input)).toBe(expectedUrl);

@@ -18,7 +18,7 @@ function convertToHalfWidth(text: string): string {
 /** Returns the HTTP or HTTPS URL of a typed or pasted address, or `null` if it is not one. */
 export function parseWebAddress(input: string): string | null {
   const text = input.trim();
-  const embeddedUrl = isHttpUrl(text) ? text.split(/\s/)[0] : EMBEDDED_URL.exec(text)?.[1];
+  const embeddedUrl = isHttpUrl(text) ? text.split(/[\s，]/)[0] : EMBEDDED_URL.exec(text)?.[1];
   const address = convertToHalfWidth(embeddedUrl ?? text);
   if (!isHttpUrl(address) && ANY_SCHEME.test(address)) return null;
   try {
