@@ -18,6 +18,9 @@ import { PERSISTED_SLICES, rootReducer, type RootState } from './rootReducer';
 
 const STORAGE_KEY_PREFIX = 'slipwise:';
 
+/** Android writes a row that exceeds its 2 MiB cursor window, and then fails every read of it. */
+const MAX_SLICE_BYTE_COUNT = 2_000_000;
+
 export type AppStore = ReturnType<typeof configureStore<RootState>> & { dispatch: AppDispatch };
 
 function reduceAppState(state: RootState | undefined, action: UnknownAction): RootState {
@@ -29,12 +32,21 @@ function getInitialSlice(sliceName: string): object {
 }
 
 /** A slice in its initial state has no entry, so an erasure leaves AsyncStorage empty. */
+async function writeSlice(sliceName: string, json: string): Promise<void> {
+  const byteCount = new TextEncoder().encode(json).length;
+  if (byteCount > MAX_SLICE_BYTE_COUNT) {
+    throw new RangeError(
+      `byteCount ${byteCount} of slice ${sliceName} exceeds ${MAX_SLICE_BYTE_COUNT}`,
+    );
+  }
+  const key = STORAGE_KEY_PREFIX + sliceName;
+  if (json === JSON.stringify(getInitialSlice(sliceName))) await AsyncStorage.removeItem(key);
+  else await AsyncStorage.setItem(key, json);
+}
+
 const sliceStorage: Driver = {
   getItem: (sliceName: string) => AsyncStorage.getItem(STORAGE_KEY_PREFIX + sliceName),
-  setItem: (sliceName: string, json: string) =>
-    json === JSON.stringify(getInitialSlice(sliceName))
-      ? AsyncStorage.removeItem(STORAGE_KEY_PREFIX + sliceName)
-      : AsyncStorage.setItem(STORAGE_KEY_PREFIX + sliceName, json),
+  setItem: writeSlice,
 };
 
 /** Parses a stored slice; a field that was added after it was stored gets its initial value. */
