@@ -28,6 +28,9 @@ const PROVIDER_NODES = Object.entries(LOCAL_CONTENT_PROVIDERS).map(
 
 const NEVER_UPDATE_LINKS = 2;
 
+/** A profile last used by an older version starts graphics self-tests, which triple a job's time. */
+const LAST_USED_VERSION = '999.0';
+
 const SETTINGS = `<oor:items xmlns:oor="http://openoffice.org/2001/registry">
   <item oor:path="/org.openoffice.Office.Common/Security/Scripting">
     ${formatProperty('DisableMacrosExecution', true)}
@@ -35,6 +38,9 @@ const SETTINGS = `<oor:items xmlns:oor="http://openoffice.org/2001/registry">
   </item>
   <item oor:path="/org.openoffice.Office.Writer/Content/Update">
     ${formatProperty('Link', NEVER_UPDATE_LINKS)}
+  </item>
+  <item oor:path="/org.openoffice.Setup/Product">
+    ${formatProperty('ooSetupLastVersion', LAST_USED_VERSION)}
   </item>
   <item oor:path="/org.openoffice.ucb.Configuration/ContentProviders/Local/SecondaryKeys">
     <node oor:name="Office" oor:op="replace">
