@@ -16,7 +16,7 @@ export async function createPicturePainter(
 ): Promise<Painter> {
   const { skia, enums, trackObject } = scope;
   const { uri, crop = FULL_CROP } = picture;
-  const grayImage = await loadGrayImage(scope.parent, uri);
+  const grayImage = await loadGrayImage(scope.parent, uri, box.width / crop.width);
   const image = trackObject(createSkiaImage(scope, grayImage));
   const paint = trackObject(skia.Paint());
   if (picture.tone ?? picture.autoTone) {
@@ -54,7 +54,7 @@ export async function layOutImage(
     maxHeight = Infinity,
     align = 'center',
   } = block;
-  const image = await loadGrayImage(scope.parent, block.uri);
+  const image = await loadGrayImage(scope.parent, block.uri, contentWidth / crop.width);
   const aspectRatio = (image.width * crop.width) / (image.height * crop.height);
   const width = Math.max(1, Math.floor(Math.min(contentWidth, maxWidth, maxHeight * aspectRatio)));
   const height = Math.max(1, Math.round(width / aspectRatio));
