@@ -2,13 +2,22 @@ import type { MonoBitmap } from '@/types/bitmap';
 import type { PageSettings } from '@/types/page';
 import type { CropRect } from '@/types/photo';
 
+import { memoizeByContext } from '../cache';
 import type { RasterContext } from '../rasterContext';
-import type { RenderScope } from '../renderScope';
+import { type RenderScope, runInRenderScope } from '../renderScope';
 import { drawLayout } from './drawLayout';
 import { layOutPage, selectLayout } from './layout/layOutPage';
 import { loadPage } from './pipeline';
 
 export { encodeRecognitionPng } from './encodeRecognitionPng';
+
+/** The pages of the longest document. A dense A4 page is about 250 kB of bits. */
+const CACHED_PAGE_COUNT = 50;
+
+interface PageRequest {
+  uri: string;
+  settings: PageSettings;
+}
 
 export interface PageStrip {
   bitmap: MonoBitmap;
@@ -26,12 +35,7 @@ export async function detectRedInk(
   return penGains.red > 0;
 }
 
-/** Returns one strip, `stripCount` strips for the `strips` layout, or none for a blank page. */
-export async function renderPage(
-  scope: RenderScope,
-  uri: string,
-  settings: PageSettings,
-): Promise<PageStrip[]> {
+async function drawPage(scope: RenderScope, { uri, settings }: PageRequest): Promise<PageStrip[]> {
   const { analyze } = await loadPage(scope.parent, uri, settings.crop);
   const page = await analyze(settings);
   if (page.elements.length === 0) return [];
@@ -42,4 +46,22 @@ export async function renderPage(
     strips.push({ bitmap, splitRowIndexes: layout.splitRowIndexes });
   }
   return strips;
+}
+
+/** Renders share these strips, so each page has its own scope, which no render can abort. */
+const renderCachedPage = memoizeByContext(
+  (context, request: PageRequest) => runInRenderScope(context, (scope) => drawPage(scope, request)),
+  CACHED_PAGE_COUNT,
+);
+
+/**
+ * Returns one strip, `stripCount` strips for the `strips` layout, or none for a blank page. Recent
+ * results are cached, so that changing a strip of several pages cleans up only the new ones.
+ */
+export function renderPage(
+  context: RasterContext,
+  uri: string,
+  settings: PageSettings,
+): Promise<PageStrip[]> {
+  return renderCachedPage(context, { uri, settings });
 }

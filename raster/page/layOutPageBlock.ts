@@ -20,7 +20,8 @@ export async function layOutPageBlock(
   { uri, pageSettings }: PageBlock,
   layOutHeader: (blocks: StripBlock[]) => Promise<Layout>,
 ): Promise<Layout> {
-  const strips = await renderPage(scope, uri, pageSettings);
+  const strips = await renderPage(scope.parent, uri, pageSettings);
+  await scope.yieldIfDue();
   const layouts: Layout[] = [];
   for (const [index, { bitmap, splitRowIndexes }] of strips.entries()) {
     if (strips.length > 1) layouts.push(await layOutHeader(buildStripHeader(index, strips.length)));

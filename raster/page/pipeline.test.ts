@@ -123,6 +123,17 @@ describe('caching', () => {
     expect(loadImage).toHaveBeenCalledTimes(1);
   });
 
+  it('does not decode a page again after rendering another', async () => {
+    const uri = await drawUri(PAGE);
+    await renderPageUri(uri);
+    await renderFixture({ ...PAGE, height: 180 });
+    const loadImage = jest.spyOn(await rasterContextPromise, 'loadImage').mockClear();
+
+    await renderPageUri(uri);
+
+    expect(loadImage).not.toHaveBeenCalled();
+  });
+
   it('keeps the analyses with and without red ink', async () => {
     const { analyze } = await loadPage(
       await rasterContextPromise,

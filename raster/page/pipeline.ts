@@ -1,7 +1,7 @@
 import type { EraserStroke, PageSettings } from '@/types/page';
 import type { CropRect } from '@/types/photo';
-import { memoize } from '@/utils/memoize';
 
+import { memoizeByContext, memoizeByValue } from '../cache';
 import type { RasterContext } from '../rasterContext';
 import { runInRenderScope } from '../renderScope';
 import { analyzePage, type PageAnalysis } from './analysis/analyzePage';
@@ -20,23 +20,10 @@ export interface LoadedPage {
   analyze: (settings: InkSettings) => Promise<PageAnalysis>;
 }
 
-/** Like `memoize`, for a JSON argument that is compared by value. */
-function memoizeByValue<Key, Value>(
-  compute: (key: Key) => Value,
-  maxEntryCount: number,
-): (key: Key) => Value {
-  const computeFromJson = memoize(
-    (json: string) => compute(JSON.parse(json) as Key),
-    maxEntryCount,
-  );
-  return (key) => computeFromJson(JSON.stringify(key));
-}
-
 /** Renders share these results, so each step has its own scope, which no render can abort. */
 async function createLoadedPage(
   context: RasterContext,
-  uri: string,
-  crop: CropRect,
+  { uri, crop }: { uri: string; crop: CropRect },
 ): Promise<LoadedPage> {
   const page = await runInRenderScope(context, (scope) => flattenPage(scope, uri, crop));
   const penGains = measurePenGains(page);
@@ -60,16 +47,9 @@ async function createLoadedPage(
   };
 }
 
-const getPageLoader = memoize(
-  (context: RasterContext) =>
-    memoizeByValue(
-      ({ uri, crop }: { uri: string; crop: CropRect }) => createLoadedPage(context, uri, crop),
-      1,
-    ),
-  1,
-);
+const loadCachedPage = memoizeByContext(createLoadedPage, 1);
 
 /** Only the most recent page is cached, so a long document holds one page's pixels at a time. */
 export function loadPage(context: RasterContext, uri: string, crop: CropRect): Promise<LoadedPage> {
-  return getPageLoader(context)({ uri, crop });
+  return loadCachedPage(context, { uri, crop });
 }

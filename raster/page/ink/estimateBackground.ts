@@ -10,10 +10,13 @@ import type { Exposure } from './measureExposure';
 
 /** Their partial sums cover -5 to 5. Dark areas under 11 pixels wide are therefore ink. */
 const WINDOW_SHIFTS = [1, -2, 4, -3];
+const OPAQUE_WHITE = 0xffffffff;
 
 export interface Background {
   /** The paper without its ink, at a reduced size. */
   image: SkImage;
+  /** Every pixel of `image` is pure white, as on most document and web pages. */
+  isWhite: boolean;
   hasFilledAreas: boolean;
 }
 
@@ -75,8 +78,10 @@ export function estimateBackground(
   const rgba = scope.readRgbaPixels(surface);
   const filledAreas = findFilledAreas(luma).filter(isContent);
   replaceWithPaper(rgba, luma, filledAreas);
+  const colors = new Uint32Array(rgba.buffer, rgba.byteOffset, width * height);
   return {
     image: createRgbaImage(scope, rgba, width),
+    isWhite: colors.every((color) => color === OPAQUE_WHITE),
     hasFilledAreas: panels.length + filledAreas.length > 0,
   };
 }

@@ -108,10 +108,18 @@ export async function flattenPage(
   // Strokes are thick relative to a tight crop, so the uncropped width also limits the scale.
   const pageSize = Math.max(width, Math.sqrt(width * height), width / crop.width / 2);
   const scale = Math.min(1, BACKGROUND_WIDTH / pageSize);
-  const { image: background, hasFilledAreas } = estimateBackground(scope, page, scale, exposure);
+  const {
+    image: background,
+    isWhite,
+    hasFilledAreas,
+  } = estimateBackground(scope, page, scale, exposure);
   await scope.yieldIfDue();
 
-  const rgba = divideByBackground(scope, page, background, scale, exposure);
+  // Dividing by noiseless white would change no pixel.
+  const rgba =
+    isWhite && exposure.noiseLevel === 0
+      ? scope.readRgbaPixels(surface)
+      : divideByBackground(scope, page, background, scale, exposure);
   const { isDigital, noiseRatio } = exposure;
   return { width, height, rgba, traits: { isDigital, noiseRatio, hasFilledAreas } };
 }
