@@ -68,6 +68,14 @@ test.each([
   expect(await listJobFiles()).toEqual([]);
 });
 
+test("skips LibreOffice's graphics self-tests", async () => {
+  const { convertFile, readReport } = await createScriptConverter(
+    'soffice "$@"; ls profile/user > "$REPORT"',
+  );
+  await convertFile();
+  expect(await readReport()).not.toContain('GraphicsRenderTests.log');
+});
+
 test('frees the queue slot of a failed request', async () => {
   const converter = new DocumentConverter('soffice', { queueSlotCount: 1 });
   await Promise.allSettled([converter.reserveQueueSlot(() => Promise.reject(new Error('failed')))]);
