@@ -82,7 +82,7 @@ export class BlePrinterLink implements PrinterLink {
       try {
         throwIfCancelled();
         const onDisconnect = () => this.handleDisconnect();
-        this.connection = await this.transport.connect(printer.id, onDisconnect, signal);
+        this.connection = await this.transport.openConnection(printer.id, onDisconnect, signal);
         throwIfCancelled();
         const family = await this.probeFamily(printer);
         const session = this.requireSession();
@@ -90,7 +90,7 @@ export class BlePrinterLink implements PrinterLink {
         this.publishStatus(session.status);
         return { id: printer.id, name: printer.name, family };
       } catch (error) {
-        this.connection?.disconnect();
+        this.connection?.closeConnection();
         throwIfCancelled();
         throw error;
       }
@@ -99,7 +99,7 @@ export class BlePrinterLink implements PrinterLink {
 
   disconnectPrinter(): void {
     this.connectionAttempt?.abort();
-    this.connection?.disconnect();
+    this.connection?.closeConnection();
   }
 
   async getStatus(): Promise<PrinterStatus> {
@@ -120,11 +120,11 @@ export class BlePrinterLink implements PrinterLink {
     const session = this.requireSession();
     const transfer = new JobTransfer(session, job, onProgress);
     this.transfer = transfer;
-    return { isConfirmed: await this.mutex.runExclusive(() => transfer.run()) };
+    return { isConfirmed: await this.mutex.runExclusive(() => transfer.sendCopy()) };
   }
 
   cancelJob(): void {
-    this.transfer?.interrupt('cancelled');
+    this.transfer?.interruptTransfer('cancelled');
   }
 
   /** Opens a session for each candidate protocol in turn, and keeps the one that is answered. */
@@ -139,11 +139,11 @@ export class BlePrinterLink implements PrinterLink {
       hasMatchingService = true;
       const session = new PrinterSession(this.connection, endpoints, protocol, this.clock);
       this.session = session;
-      await session.sleep(SUBSCRIPTION_DELAY_MS);
+      await session.waitForDuration(SUBSCRIPTION_DELAY_MS);
       const isAnswered = await (protocol.probePrinter?.(session) ?? protocol.queryStatus(session));
       const isLastAttempt = index === candidates.length - 1;
       if (isAnswered || (isLastAttempt && protocol.isReplyOptional)) return candidate;
-      session.close();
+      session.closeSession();
     }
     throw hasMatchingService
       ? new PrinterError('noResponse', `"${name}" did not answer the ${family} probe.`)
@@ -159,7 +159,7 @@ export class BlePrinterLink implements PrinterLink {
     const { session } = this;
     this.connection = null;
     this.session = null;
-    session?.close();
+    session?.closeSession();
     this.publishStatus(null);
   }
 

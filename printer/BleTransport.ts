@@ -27,11 +27,18 @@ export interface BleConnection {
   characteristics: BleCharacteristic[];
   getMtu(): Promise<number>;
   /** Writes at most MTU - 3 bytes. The promise may never settle. */
-  write(characteristic: BleCharacteristic, bytes: Uint8Array, type: WriteType): Promise<void>;
+  writeCharacteristic(
+    characteristic: BleCharacteristic,
+    bytes: Uint8Array,
+    type: WriteType,
+  ): Promise<void>;
   /** Returns a function that removes the subscription. */
-  subscribe(characteristic: BleCharacteristic, listener: (bytes: Uint8Array) => void): () => void;
+  subscribeToCharacteristic(
+    characteristic: BleCharacteristic,
+    listener: (bytes: Uint8Array) => void,
+  ): () => void;
   /** Calls the connection's `onDisconnect` synchronously. Does nothing on a closed connection. */
-  disconnect(): void;
+  closeConnection(): void;
 }
 
 /** The Bluetooth LE operations that the printer protocols need. */
@@ -45,7 +52,11 @@ export interface BleTransport {
     onError: (error: Error) => void,
   ): () => void;
   /** `onDisconnect` is called once, whichever side closes the link. `signal` ends the attempt. */
-  connect(deviceId: string, onDisconnect: () => void, signal?: AbortSignal): Promise<BleConnection>;
+  openConnection(
+    deviceId: string,
+    onDisconnect: () => void,
+    signal?: AbortSignal,
+  ): Promise<BleConnection>;
 }
 
 /** Expands a 16-bit UUID with the Bluetooth base UUID. */

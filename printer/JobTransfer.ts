@@ -31,7 +31,7 @@ export class JobTransfer {
   }
 
   /** Returns whether the printer confirmed the copy. */
-  async run(): Promise<boolean> {
+  async sendCopy(): Promise<boolean> {
     const { session } = this;
     // iOS raises its write limit some time after connecting.
     session.flowControl.mtu = await session.connection.getMtu();
@@ -56,7 +56,7 @@ export class JobTransfer {
     }
   }
 
-  interrupt(code: PrinterErrorCode): void {
+  interruptTransfer(code: PrinterErrorCode): void {
     if (this.interruption) return;
     const rowIndex = Math.floor(this.sentRowCount);
     this.interruption = new PrinterError(code, `Job interrupted at row ${rowIndex}: ${code}.`);
@@ -74,7 +74,7 @@ export class JobTransfer {
     return condition();
   }
 
-  async sleep(durationMs: number): Promise<void> {
+  async waitForDuration(durationMs: number): Promise<void> {
     await this.waitUntil(() => false, durationMs);
   }
 
@@ -99,7 +99,7 @@ export class JobTransfer {
         flowControl.markIdle();
         return true;
       }
-      await this.sleep(BUSY_POLL_INTERVAL_MS);
+      await this.waitForDuration(BUSY_POLL_INTERVAL_MS);
     }
     return false;
   }
@@ -129,10 +129,11 @@ export class JobTransfer {
   async sendChunk(chunk: RasterPacket): Promise<void> {
     const { session } = this;
     const { flowControl } = session;
-    await session.sleep(flowControl.scheduleChunk(chunk));
+    await session.waitForDuration(flowControl.scheduleChunk(chunk));
     const canProceed = () =>
       this.isInterrupted() || (!flowControl.isPaused && flowControl.hasCredit());
-    if (!(await session.waitUntil(canProceed, STALL_TIMEOUT_MS))) this.interrupt('noResponse');
+    if (!(await session.waitUntil(canProceed, STALL_TIMEOUT_MS)))
+      this.interruptTransfer('noResponse');
     // Without an abort command the connection is closed, so the open packet need not be completed.
     if (!session.protocol.abortJob) this.throwIfInterrupted();
     await session.writeChunk(chunk.bytes, 'raster');
@@ -144,26 +145,26 @@ export class JobTransfer {
 
   private detectFault(): void {
     const fault = getFault(this.session.status);
-    if (fault) this.interrupt(fault);
-    else if (this.session.hasEvent('jobFailed')) this.interrupt('rejected');
+    if (fault) this.interruptTransfer(fault);
+    else if (this.session.hasEvent('jobFailed')) this.interruptTransfer('rejected');
   }
 
   /** Leaves the printer ready for another job, or disconnected. Returns the error to report. */
   private async abortJob(error: unknown): Promise<unknown> {
     const { session } = this;
     if (!session.protocol.abortJob) {
-      session.disconnect();
+      session.closeConnection();
       return error;
     }
     try {
       await session.protocol.abortJob(session);
       if (!['noResponse', 'rejected'].includes(getPrinterErrorCode(error))) return error;
       // A printer that stalls or rejects a job usually has a fault that it did not announce.
-      if (!(await session.protocol.queryStatus(session))) session.disconnect();
+      if (!(await session.protocol.queryStatus(session))) session.closeConnection();
       const fault = getFault(session.status);
       return fault ? new PrinterError(fault, `The printer stopped with fault ${fault}.`) : error;
     } catch {
-      session.disconnect();
+      session.closeConnection();
       return error;
     }
   }

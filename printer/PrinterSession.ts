@@ -82,7 +82,7 @@ export class PrinterSession {
     return condition();
   }
 
-  async sleep(durationMs: number): Promise<void> {
+  async waitForDuration(durationMs: number): Promise<void> {
     await this.waitUntil(() => false, durationMs);
   }
 
@@ -93,12 +93,12 @@ export class PrinterSession {
     const characteristic = this.endpoints[endpoint];
     const type = chooseWriteType(characteristic, this.protocol.limits.prefersWriteWithResponse);
     let isWritten = false;
-    this.connection.write(characteristic, bytes, type).then(
+    this.connection.writeCharacteristic(characteristic, bytes, type).then(
       () => {
         isWritten = true;
         this.notifyChange();
       },
-      (error: unknown) => this.disconnect(error instanceof Error ? error : undefined),
+      (error: unknown) => this.closeConnection(error instanceof Error ? error : undefined),
     );
     await this.requireCondition(() => isWritten, WRITE_TIMEOUT_MS, 'write completion');
   }
@@ -127,29 +127,29 @@ export class PrinterSession {
   }
 
   /** Ends the subscriptions and makes every pending and later operation throw `error`. */
-  close(error: Error = new PrinterError('disconnected', 'The connection is closed.')): void {
+  closeSession(error: Error = new PrinterError('disconnected', 'The connection is closed.')): void {
     if (this.closeError) return;
     this.closeError = error;
     this.unsubscribers.forEach((unsubscribe) => unsubscribe());
     this.notifyChange();
   }
 
-  disconnect(error?: Error): void {
-    this.close(error);
-    this.connection.disconnect();
+  closeConnection(error?: Error): void {
+    this.closeSession(error);
+    this.connection.closeConnection();
   }
 
   private async requireCondition(condition: () => boolean, timeoutMs: number, name: string) {
     if (await this.waitUntil(condition, timeoutMs)) return;
     const error = new PrinterError('noResponse', `No ${name} within ${timeoutMs} ms.`);
-    this.disconnect(error);
+    this.closeConnection(error);
     throw error;
   }
 
   /** Reads notifications as a stream, because records are split and coalesced in transit. */
   private readRecords(characteristic: BleCharacteristic): () => void {
     let buffer: Uint8Array = new Uint8Array(0);
-    return this.connection.subscribe(characteristic, (bytes) => {
+    return this.connection.subscribeToCharacteristic(characteristic, (bytes) => {
       buffer = concatBytes([buffer, bytes]);
       while (buffer.length > 0) {
         const record = this.protocol.parseRecord(buffer, {

@@ -16,7 +16,7 @@ async function createAppWithRecords() {
   return { store, services };
 }
 
-test('a wrong code stores no token', async () => {
+test('an invalid code stores no token', async () => {
   const { store, services } = await createTestApp();
 
   await store.dispatch(signIn({ email: 'lin@example.com', code: '000000' }));
@@ -55,7 +55,7 @@ test.each(['offline', 'server_error'] as const)(
 
 test('a token left by an earlier install is deleted at launch', async () => {
   const { services } = await createTestApp();
-  await services.tokenStore.setToken('leftover');
+  await services.tokenStore.setToken('stale-token');
 
   await startApp(services);
 

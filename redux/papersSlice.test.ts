@@ -57,7 +57,7 @@ test('replaces the earlier copy of a revised paper', async () => {
   expect(services.fileStore.listPaths()).toEqual([revisedPaper.path]);
 });
 
-test('keeps the earlier copy when its replacement is broken', async () => {
+test('keeps the earlier copy when its replacement is incomplete', async () => {
   const { services, startDownload } = await createPaperApp();
   const { path } = await startDownload().unwrap();
   services.bankApi.pdf = new Uint8Array();

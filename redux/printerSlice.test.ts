@@ -11,7 +11,7 @@ import { forgetPrinter, selectPrinterDensity, updatePrinterSettings } from './sa
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
 jest.mock('@/utils/toast');
 
-it('does not touch Bluetooth on a first launch until Printer is opened', async () => {
+it('makes no Bluetooth call on a first launch until Printer is opened', async () => {
   const fixture = await createQueueFixture();
   const getProblem = jest.spyOn(fixture.transport, 'getProblem');
   await fixture.restartApp();

@@ -20,7 +20,7 @@ async function downloadFigure(
 
 /**
  * Returns the fields that a question takes from a picked match. When its figure cannot be
- * downloaded, `figureIsMissing` is set, so that the student's photo prints in its place.
+ * downloaded, `figureIsMissing` is set, so that the student's photo prints instead.
  */
 export async function copyMatchFields(services: AppServices, match: QuestionMatch) {
   const figurePath =

@@ -49,7 +49,7 @@ export class FakeBleTransport implements BleTransport {
     }, RADIO_LATENCY_MS);
   }
 
-  async connect(deviceId: string, onDisconnect: () => void): Promise<BleConnection> {
+  async openConnection(deviceId: string, onDisconnect: () => void): Promise<BleConnection> {
     await new Promise<void>((resolve) => this.clock.setTimer(resolve, RADIO_LATENCY_MS));
     const printer = this.listPoweredPrinters().find(
       ({ advertisement }) => advertisement.deviceId === deviceId,
@@ -57,7 +57,7 @@ export class FakeBleTransport implements BleTransport {
     if (!printer || this.isRadioUnavailable()) {
       throw new PrinterError('connectionFailed', `Device ${deviceId} is unreachable.`);
     }
-    return printer.connect(onDisconnect);
+    return printer.openConnection(onDisconnect);
   }
 
   private listPoweredPrinters(): FakePrinter[] {

@@ -17,7 +17,7 @@ interface EngineOptions {
 interface BufferEntry {
   byteCount: number;
   durationMs: number;
-  execute: () => void;
+  executeCommand: () => void;
 }
 
 /** A finite receive buffer and a print head that drains it at a fixed speed. */
@@ -68,7 +68,7 @@ export class FakePrintEngine {
     this.enqueueEntry({
       byteCount,
       durationMs: this.options.rowDurationMs,
-      execute: () => this.printRow(printout, row),
+      executeCommand: () => this.printRow(printout, row),
     });
   }
 
@@ -88,8 +88,8 @@ export class FakePrintEngine {
     });
   }
 
-  runAfterBufferedRows(execute: () => void): void {
-    this.enqueueEntry({ byteCount: 0, durationMs: 0, execute });
+  runAfterBufferedRows(executeCommand: () => void): void {
+    this.enqueueEntry({ byteCount: 0, durationMs: 0, executeCommand });
   }
 
   /** Discards the buffered rows and the remainder of the open job. */
@@ -122,7 +122,7 @@ export class FakePrintEngine {
       const [entry] = this.buffer.splice(0, 1);
       this.headTimeMs += entry.durationMs;
       this.bufferedByteCount -= entry.byteCount;
-      entry.execute();
+      entry.executeCommand();
     }
     this.cancelTimer?.();
     if (this.buffer.length > 0) {

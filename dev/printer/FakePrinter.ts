@@ -124,7 +124,7 @@ export class FakePrinter implements FirmwareHost {
     return this.connection !== null;
   }
 
-  connect(onDisconnect: () => void): BleConnection {
+  openConnection(onDisconnect: () => void): BleConnection {
     this.disconnect();
     const connection: OpenConnection = {
       firmware: this.model.createFirmware(this),
@@ -136,14 +136,14 @@ export class FakePrinter implements FirmwareHost {
     return {
       characteristics: listCharacteristics(this.model),
       getMtu: () => Promise.resolve(this.mtu),
-      write: (...parameters) => this.handleWrite(connection, ...parameters),
-      subscribe(characteristic, listener) {
+      writeCharacteristic: (...parameters) => this.handleWrite(connection, ...parameters),
+      subscribeToCharacteristic(characteristic, listener) {
         const shortUuid = getShortUuid(characteristic);
         connection.listeners.set(shortUuid, listener);
         connection.firmware.handleSubscription?.(shortUuid);
         return () => connection.listeners.delete(shortUuid);
       },
-      disconnect: () => {
+      closeConnection: () => {
         if (this.connection === connection) this.disconnect();
       },
     };

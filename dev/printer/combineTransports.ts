@@ -18,11 +18,11 @@ export function combineTransports(real: BleTransport, fake: FakeBleTransport): B
       combineCallbacks(transports.map((transport) => transport.subscribeToAdapterState(listener))),
     startScan: (...listeners) =>
       combineCallbacks(transports.map((transport) => transport.startScan(...listeners))),
-    connect(deviceId, onDisconnect, signal) {
+    openConnection(deviceId, onDisconnect, signal) {
       const isFake = fake.printers.some(({ advertisement }) => advertisement.deviceId === deviceId);
       return isFake
-        ? fake.connect(deviceId, onDisconnect)
-        : real.connect(deviceId, onDisconnect, signal);
+        ? fake.openConnection(deviceId, onDisconnect)
+        : real.openConnection(deviceId, onDisconnect, signal);
     },
   };
 }

@@ -63,7 +63,9 @@ export const escPosProtocol: PrinterProtocol = {
     const feed = { rowCount, bytes: new Uint8Array(rowCount * BYTES_PER_ROW) };
     await session.writeCommands(INITIALIZE);
     await transfer.sendRaster(encodeBlocks([bitmap, feed], session.status.isPaperOut !== null));
-    await transfer.sleep(session.flowControl.estimateRemainingPrintMs() + COMPLETION_MARGIN_MS);
+    await transfer.waitForDuration(
+      session.flowControl.estimateRemainingPrintMs() + COMPLETION_MARGIN_MS,
+    );
     return false;
   },
 

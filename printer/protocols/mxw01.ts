@@ -61,7 +61,7 @@ async function requestPrint(transfer: JobTransfer, rowCount: number): Promise<vo
     if (result !== PrintRequestResult.busy || attemptCount === MAX_PRINT_REQUEST_COUNT) {
       throw new PrinterError('rejected', `The print request returned result ${result}.`);
     }
-    await transfer.sleep(PRINT_REQUEST_RETRY_DELAY_MS);
+    await transfer.waitForDuration(PRINT_REQUEST_RETRY_DELAY_MS);
   }
 }
 

@@ -64,7 +64,7 @@ export const deviceFileStore: FileStore = {
 
   readBytes: async (uri) => await new File(uri).bytes(),
 
-  // Moving a complete file into place means that a full disk cannot truncate an existing one.
+  // Renaming a complete temporary file means that a full disk cannot truncate an existing one.
   async writeFile(path, bytes) {
     const file = getStoredFile(path);
     file.parentDirectory.create({ intermediates: true, idempotent: true });

@@ -11,9 +11,15 @@ export const escPosModel: FakeModel = {
     const sendStatus = (flags: number) => host.sendNotification('2af0', [0x12 | flags]);
     return {
       executeCommand: createStreamDecoder(host, [
-        { opcodeHex: '1B 40', execute: () => host.engine.startJob() },
-        { opcodeHex: '10 04 02', execute: () => sendStatus(host.condition.isCoverOpen ? 0x04 : 0) },
-        { opcodeHex: '10 04 04', execute: () => sendStatus(host.condition.isPaperOut ? 0x6c : 0) },
+        { opcodeHex: '1B 40', executeCommand: () => host.engine.startJob() },
+        {
+          opcodeHex: '10 04 02',
+          executeCommand: () => sendStatus(host.condition.isCoverOpen ? 0x04 : 0),
+        },
+        {
+          opcodeHex: '10 04 04',
+          executeCommand: () => sendStatus(host.condition.isPaperOut ? 0x6c : 0),
+        },
       ]),
     };
   },

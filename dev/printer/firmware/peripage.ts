@@ -27,12 +27,19 @@ export const peripageModel: FakeModel = {
 
     return {
       executeCommand: createStreamDecoder(host, [
-        { opcodeHex: '10 FF 10 00', argumentSize: 1, execute: () => sendReply(0x4f, 0x4b) },
-        { opcodeHex: '10 FF FE 01', argumentSize: 12, execute: () => engine.startJob() },
-        { opcodeHex: '1B 4A', argumentSize: 1, execute: ([rowCount]) => engine.addFeed(rowCount) },
-        { opcodeHex: '10 FF FE 45', execute: () => engine.endJob(() => sendReply(0xaa)) },
-        { opcodeHex: '10 FF 50 F1', execute: () => sendReply(0, host.condition.batteryPercent) },
-        { opcodeHex: '10 FF 40', execute: sendState },
+        { opcodeHex: '10 FF 10 00', argumentSize: 1, executeCommand: () => sendReply(0x4f, 0x4b) },
+        { opcodeHex: '10 FF FE 01', argumentSize: 12, executeCommand: () => engine.startJob() },
+        {
+          opcodeHex: '1B 4A',
+          argumentSize: 1,
+          executeCommand: ([rowCount]) => engine.addFeed(rowCount),
+        },
+        { opcodeHex: '10 FF FE 45', executeCommand: () => engine.endJob(() => sendReply(0xaa)) },
+        {
+          opcodeHex: '10 FF 50 F1',
+          executeCommand: () => sendReply(0, host.condition.batteryPercent),
+        },
+        { opcodeHex: '10 FF 40', executeCommand: sendState },
       ]),
       handleWrite(bytes) {
         if (bytes.length > MAX_WRITE_SIZE) host.reportViolation(`Write of ${bytes.length} bytes.`);

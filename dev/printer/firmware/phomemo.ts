@@ -18,19 +18,19 @@ export const phomemoModel: FakeModel = {
     const sendTemperature = () => sendRecord(0x1a, 0x03, host.condition.isOverheated ? 0xa9 : 0xa8);
     return {
       executeCommand: createStreamDecoder(host, [
-        { opcodeHex: '1B 40', execute: () => engine.startJob() },
+        { opcodeHex: '1B 40', executeCommand: () => engine.startJob() },
         { opcodeHex: '1F 11 02', argumentSize: 1 },
         { opcodeHex: '1F 11 37 64' },
         { opcodeHex: '1F 11 0B' },
         { opcodeHex: '1F 11 35 00' },
-        { opcodeHex: '1F 11 08', execute: sendBattery },
-        { opcodeHex: '1F 11 11', execute: sendPaper },
-        { opcodeHex: '1F 11 12', execute: sendCover },
-        { opcodeHex: '1F 11 13', execute: sendTemperature },
+        { opcodeHex: '1F 11 08', executeCommand: sendBattery },
+        { opcodeHex: '1F 11 11', executeCommand: sendPaper },
+        { opcodeHex: '1F 11 12', executeCommand: sendCover },
+        { opcodeHex: '1F 11 13', executeCommand: sendTemperature },
         {
           opcodeHex: '1B 64',
           argumentSize: 1,
-          execute: ([unitCount]) => {
+          executeCommand: ([unitCount]) => {
             engine.addFeed(unitCount * ROWS_PER_FEED_UNIT);
             engine.endJob(() => sendRecord(0x1a, 0x0f, 0x0c));
           },

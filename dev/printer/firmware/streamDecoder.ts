@@ -6,7 +6,7 @@ import { type FirmwareHost, INCOMPLETE } from './FakeModel';
 export interface StreamCommand {
   opcodeHex: string;
   argumentSize?: number;
-  execute?: (argument: Uint8Array) => void;
+  executeCommand?: (argument: Uint8Array) => void;
 }
 
 /** Creates a decoder of `commands` and raster blocks. Within a block every byte is image data. */
@@ -15,7 +15,7 @@ export function createStreamDecoder(host: FirmwareHost, commands: StreamCommand[
   const rasterBlockCommand: StreamCommand = {
     opcodeHex: '1D 76 30 00 30 00',
     argumentSize: 2,
-    execute: (argument) => (remainingRowCount = readUint16Le(argument, 0)),
+    executeCommand: (argument) => (remainingRowCount = readUint16Le(argument, 0)),
   };
   const entries = [rasterBlockCommand, ...commands].map((command) => ({
     ...command,
@@ -36,7 +36,7 @@ export function createStreamDecoder(host: FirmwareHost, commands: StreamCommand[
     }
     const byteCount = entry.opcode.length + (entry.argumentSize ?? 0);
     if (bytes.length < byteCount) return INCOMPLETE;
-    entry.execute?.(bytes.subarray(entry.opcode.length, byteCount));
+    entry.executeCommand?.(bytes.subarray(entry.opcode.length, byteCount));
     return byteCount;
   };
 }

@@ -24,7 +24,7 @@ let transactionCount = 0;
 
 export class BlePlxConnection implements BleConnection {
   characteristics: BleCharacteristic[] = [];
-  /** Resolves once a `disconnect` call has taken effect natively. */
+  /** Resolves once a `closeConnection` call has taken effect natively. */
   pendingDisconnect: Promise<unknown> = Promise.resolve();
   private readonly disconnectSubscription: Subscription;
   private mtu = DEFAULT_MTU;
@@ -36,13 +36,13 @@ export class BlePlxConnection implements BleConnection {
     private readonly device: Device,
     private readonly onDisconnect: () => void,
   ) {
-    this.disconnectSubscription = device.onDisconnected(() => this.disconnect());
+    this.disconnectSubscription = device.onDisconnected(() => this.closeConnection());
   }
 
   /** Discovers the characteristics and negotiates the link. Disconnects if discovery fails. */
-  async initialize(): Promise<void> {
+  async initializeLink(): Promise<void> {
     // Disconnecting rejects the pending discovery, which has no timeout of its own on iOS.
-    const timerId = setTimeout(() => this.disconnect(), DISCOVERY_TIMEOUT_MS);
+    const timerId = setTimeout(() => this.closeConnection(), DISCOVERY_TIMEOUT_MS);
     try {
       await this.device.discoverAllServicesAndCharacteristics();
       const services = await this.device.services();
@@ -59,7 +59,7 @@ export class BlePlxConnection implements BleConnection {
       await Promise.allSettled([this.device.requestConnectionPriority(ConnectionPriority.High)]);
       if (!this.isOpen) throw new Error(`Device ${this.device.id} disconnected during setup.`);
     } catch (error) {
-      this.disconnect();
+      this.closeConnection();
       throw error;
     } finally {
       clearTimeout(timerId);
@@ -72,7 +72,11 @@ export class BlePlxConnection implements BleConnection {
     return this.mtu;
   }
 
-  async write({ serviceUuid, uuid }: BleCharacteristic, bytes: Uint8Array, type: WriteType) {
+  async writeCharacteristic(
+    { serviceUuid, uuid }: BleCharacteristic,
+    bytes: Uint8Array,
+    type: WriteType,
+  ) {
     const { device } = this;
     this.writeTransactionId = `write-${++transactionCount}`;
     const parameters = [serviceUuid, uuid, fromByteArray(bytes), this.writeTransactionId] as const;
@@ -91,7 +95,10 @@ export class BlePlxConnection implements BleConnection {
     }
   }
 
-  subscribe({ serviceUuid, uuid }: BleCharacteristic, listener: (bytes: Uint8Array) => void) {
+  subscribeToCharacteristic(
+    { serviceUuid, uuid }: BleCharacteristic,
+    listener: (bytes: Uint8Array) => void,
+  ) {
     // An error means that the subscription was removed or that the link closed.
     const subscription = this.device.monitorCharacteristicForService(
       serviceUuid,
@@ -103,7 +110,7 @@ export class BlePlxConnection implements BleConnection {
     return () => subscription.remove();
   }
 
-  disconnect(): void {
+  closeConnection(): void {
     if (!this.isOpen) return;
     this.isOpen = false;
     this.disconnectSubscription.remove();

@@ -20,7 +20,7 @@ const WITH_PROMPT = { shouldRequestPermission: true };
 async function openConnection() {
   const onDisconnect = jest.fn();
   const transport = new BlePlxTransport();
-  const connection = await transport.connect(NATIVE_DEVICE.id, onDisconnect);
+  const connection = await transport.openConnection(NATIVE_DEVICE.id, onDisconnect);
   return { transport, connection, onDisconnect, characteristic: connection.characteristics[0] };
 }
 
@@ -41,7 +41,7 @@ describe('adapter state', () => {
     ['PoweredOff', 'poweredOff'],
     ['Unauthorized', 'permissionDenied'],
     ['Unsupported', 'unsupported'],
-  ])('waits out the Unknown state and reports %s as %s', async (state, expectedProblem) => {
+  ])('skips the transient Unknown state and reports %s as %s', async (state, expectedProblem) => {
     nativeModule.state.mockResolvedValue('Unknown');
     const problem = new BlePlxTransport().getProblem(WITH_PROMPT);
     await setImmediate();
@@ -103,7 +103,7 @@ describe('connection', () => {
     expect(await connection.getMtu()).toBe(Platform.OS === 'ios' ? 248 : 185);
   });
 
-  it('reports an identifier that the phone no longer knows', async () => {
+  it('reports an identifier that the system has discarded', async () => {
     const error = new Error(encodeNativeError(BleErrorCode.DeviceNotFound));
     nativeModule.connectToDevice.mockRejectedValue(error);
     await expect(openConnection()).rejects.toMatchObject({ code: 'deviceNotFound' });
@@ -112,7 +112,7 @@ describe('connection', () => {
   it('cancels a pending attempt when its signal aborts', async () => {
     nativeModule.connectToDevice.mockReturnValue(new Promise(() => undefined));
     const controller = new AbortController();
-    void new BlePlxTransport().connect(NATIVE_DEVICE.id, jest.fn(), controller.signal);
+    void new BlePlxTransport().openConnection(NATIVE_DEVICE.id, jest.fn(), controller.signal);
     await setImmediate();
     controller.abort();
     expect(nativeModule.cancelDeviceConnection).toHaveBeenCalledWith(NATIVE_DEVICE.id);
@@ -128,15 +128,15 @@ describe('connection', () => {
     const { connection, onDisconnect } = await openConnection();
     DeviceEventEmitter.emit('DisconnectionEvent', [null, NATIVE_DEVICE]);
     expect(onDisconnect).toHaveBeenCalledTimes(1);
-    connection.disconnect();
+    connection.closeConnection();
     expect(onDisconnect).toHaveBeenCalledTimes(1);
   });
 
   it('does not reconnect before the previous link has closed', async () => {
     const { transport, connection } = await openConnection();
     nativeModule.cancelDeviceConnection.mockReturnValue(new Promise(() => undefined));
-    connection.disconnect();
-    void transport.connect(NATIVE_DEVICE.id, jest.fn());
+    connection.closeConnection();
+    void transport.openConnection(NATIVE_DEVICE.id, jest.fn());
     await setImmediate();
     expect(nativeModule.connectToDevice).toHaveBeenCalledTimes(1);
   });
@@ -148,7 +148,11 @@ describe('data', () => {
     ['withoutResponse', false],
   ] as const)('writes base64 %s', async (type, expectedResponseFlag) => {
     const { connection, characteristic } = await openConnection();
-    await connection.write(characteristic, new Uint8Array([0, 0x80, 0xff, 1]).subarray(1), type);
+    await connection.writeCharacteristic(
+      characteristic,
+      new Uint8Array([0, 0x80, 0xff, 1]).subarray(1),
+      type,
+    );
     const [, , , value, responseFlag] = nativeModule.writeCharacteristicForDevice.mock.calls[0];
     expect([value, responseFlag]).toEqual(['gP8B', expectedResponseFlag]);
   });
@@ -160,15 +164,19 @@ describe('data', () => {
     const { connection, characteristic } = await openConnection();
     nativeModule.isDeviceConnected.mockResolvedValue(isConnected);
     nativeModule.writeCharacteristicForDevice.mockRejectedValue(new Error(encodeNativeError(401)));
-    const write = connection.write(characteristic, new Uint8Array(1), 'withoutResponse');
+    const write = connection.writeCharacteristic(
+      characteristic,
+      new Uint8Array(1),
+      'withoutResponse',
+    );
     await expect(write).rejects.toMatchObject({ code: expectedCode });
   });
 
   it('cancels a hung write when disconnecting', async () => {
     const { connection, characteristic } = await openConnection();
     nativeModule.writeCharacteristicForDevice.mockReturnValue(new Promise(() => undefined));
-    void connection.write(characteristic, new Uint8Array(1), 'withoutResponse');
-    connection.disconnect();
+    void connection.writeCharacteristic(characteristic, new Uint8Array(1), 'withoutResponse');
+    connection.closeConnection();
     const transactionId = nativeModule.writeCharacteristicForDevice.mock.calls[0][5];
     expect(nativeModule.cancelTransaction).toHaveBeenCalledWith(transactionId);
   });
@@ -176,7 +184,7 @@ describe('data', () => {
   it('decodes notifications and ignores their errors', async () => {
     const { connection, characteristic } = await openConnection();
     const listener = jest.fn();
-    connection.subscribe(characteristic, listener);
+    connection.subscribeToCharacteristic(characteristic, listener);
     const transactionId = nativeModule.monitorCharacteristicForDevice.mock.calls[0][3];
     DeviceEventEmitter.emit('ReadEvent', [null, { value: 'gP8B' }, transactionId]);
     DeviceEventEmitter.emit('ReadEvent', [encodeNativeError(201), null, transactionId]);

@@ -69,7 +69,7 @@ export class BlePlxTransport implements BleTransport {
     return () => void manager.stopDeviceScan().catch(reportError);
   }
 
-  async connect(
+  async openConnection(
     deviceId: string,
     onDisconnect: () => void,
     signal?: AbortSignal,
@@ -83,7 +83,7 @@ export class BlePlxTransport implements BleTransport {
       const device = await manager.connectToDevice(deviceId, { timeout: CONNECTION_TIMEOUT_MS });
       const connection = new BlePlxConnection(manager, device, onDisconnect);
       this.lastConnection = connection;
-      await connection.initialize();
+      await connection.initializeLink();
       return connection;
     } catch (error) {
       throw convertBleError(error, 'connectionFailed');
