@@ -6,6 +6,8 @@ import type { ScriptMetrics } from './measureScript';
 
 /** The number of glyphs around a word that determine its baseline. */
 const BASELINE_WINDOW_LENGTH = 21;
+/** Print deviates from its baseline by about 0.02 of the character size. */
+export const MAX_PRINT_BASELINE_DEVIATION = 0.05;
 
 /** A part of a line that is never split. */
 export interface Word extends Bounds {
@@ -55,8 +57,7 @@ function getTrailingGap(
   return (isIdeographic && !isPunctuation ? 0.12 : 0.42) * characterSize;
 }
 
-/** `isLevel` skips the measurement of curl, which a digital page cannot have. */
-export function buildTextLine(
+function measureTextLine(
   segments: Segment[],
   script: ScriptMetrics,
   pageScript: ScriptMetrics,
@@ -91,4 +92,20 @@ export function buildTextLine(
     ),
     baselineDeviation: getMedian(deviations) / characterSize,
   };
+}
+
+/**
+ * `isLevel` prefers a horizontal baseline, as on a digital page. A noiseless scan with a slight
+ * tilt also counts as digital, so a fitted baseline replaces it where that halves a large deviation.
+ */
+export function buildTextLine(
+  segments: Segment[],
+  script: ScriptMetrics,
+  pageScript: ScriptMetrics,
+  isLevel: boolean,
+): TextLine {
+  const line = measureTextLine(segments, script, pageScript, isLevel);
+  if (!isLevel || line.baselineDeviation <= MAX_PRINT_BASELINE_DEVIATION) return line;
+  const fittedLine = measureTextLine(segments, script, pageScript, false);
+  return fittedLine.baselineDeviation < line.baselineDeviation / 2 ? fittedLine : line;
 }

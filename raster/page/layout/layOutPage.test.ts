@@ -34,6 +34,11 @@ it.each([
       marks: [60, 950].map((y) => ({ ...STYLE, y, text: LINE.slice(0, 10) })),
     },
   ],
+  [
+    'reflow',
+    'a noiseless scan with a slight tilt',
+    { ...createPage(createTextLines([LINE], STYLE)), rotationDegrees: 0.8 },
+  ],
   ['sideways', 'handwriting', createPage(HANDWRITING)],
   [
     'sideways',

@@ -2,6 +2,7 @@ import type { PageLayout } from '@/types/page';
 import { CONTENT_WIDTH_DOTS, DOTS_PER_MM, STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
 
 import type { PageAnalysis } from '../analysis/analyzePage';
+import { MAX_PRINT_BASELINE_DEVIATION } from '../analysis/buildTextLine';
 import { type Bounds, getHeight, getWidth } from '../bounds';
 import { getMedian, sumBy } from '../statistics';
 import { layOutReflow } from './layOutReflow';
@@ -16,8 +17,6 @@ import {
 
 /** Cropping to the ink enlarges a page at most this much, so that a lone page number stays small. */
 const MAX_CROP_ZOOM = 4;
-/** Print deviates from its baseline by about 0.02 of the character size. */
-const MAX_PRINT_BASELINE_DEVIATION = 0.05;
 
 /** Below this character size, even an uneven reflow reads better than the intact page. */
 const MIN_DECIPHERABLE_DOTS = 10;
