@@ -25,8 +25,7 @@ const nativeOnlyLibraries = {
 };
 const userInterfaceModules = {
   regex: '^(react|react-native|react-redux|@reduxjs/.*|@/(redux|components|hooks)/.*)$',
-  message:
-    'printer/, raster/, stripBuilders/, study/ and templates/ must not import React or Redux.',
+  message: 'This directory must not import React or Redux.',
 };
 
 function restrictImports(files, patterns) {
@@ -73,7 +72,7 @@ module.exports = defineConfig([
   restrictImports(['**/*.{ts,tsx}'], [unshippedModules, nativeOnlyLibraries]),
   restrictImports(['services/device/**'], [unshippedModules]),
   restrictImports(
-    ['{printer,raster,stripBuilders,study,templates}/**/*.ts'],
+    ['{pdf,printer,raster,stripBuilders,study,templates}/**/*.ts'],
     [unshippedModules, nativeOnlyLibraries, userInterfaceModules],
   ),
 ]);

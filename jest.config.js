@@ -28,6 +28,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Every test file instantiates CanvasKit, whose memory a worker does not get back.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
     // Only components and device adapters depend on the platform.

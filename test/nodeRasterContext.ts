@@ -7,7 +7,7 @@ import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb';
 
 import { createCanvasKitRasterContext } from '@/dev/createCanvasKitRasterContext';
-import type { RasterContext, SkiaApi, SkiaEnums } from '@/raster/rasterContext';
+import type { RasterContext, SkiaApi } from '@/raster/rasterContext';
 
 const FONT_DIRECTORY = path.join(__dirname, '../assets/generated/fonts');
 
@@ -25,7 +25,7 @@ export async function createNodeRasterContext(readBytes = readNodeBytes): Promis
   return createCanvasKitRasterContext({
     // The CommonJS build ships a second copy of the same typings.
     skia: JsiSkApi(CanvasKit) as unknown as SkiaApi,
-    enums: enums as unknown as SkiaEnums,
+    enums,
     readBytes,
     readFontBytes: (family) => readNodeBytes(path.join(FONT_DIRECTORY, `${family}.ttf`)),
   });
