@@ -10,7 +10,7 @@ import { useJobBitmap } from './useJobBitmap';
 export default function JobThumbnail({ jobId, size }: { jobId: number; size: number }) {
   const bitmap = useJobBitmap(jobId, STRIP_WIDTH_DOTS);
   return (
-    <View style={[styles.frame, { width: size, height: size }]}>
+    <View aria-hidden aria-busy={!bitmap} style={[styles.frame, { width: size, height: size }]}>
       {bitmap && <BitmapImage bitmap={bitmap} />}
     </View>
   );

@@ -35,10 +35,15 @@ export default function StripThumbnail({
   height = 124,
   tone = 'green',
 }: StripThumbnailProps) {
-  const bitmap = useStripBitmaps(document, renderStripStart).value?.at(0);
+  const { value: bitmaps, isLoading } = useStripBitmaps(document, renderStripStart);
+  const bitmap = bitmaps?.at(0);
   const maxHeight = height - spacing.lg - spacing.xs;
   return (
-    <View aria-hidden style={[styles.tile, { height, backgroundColor: tones[tone].surface }]}>
+    <View
+      aria-hidden
+      aria-busy={isLoading}
+      style={[styles.tile, { height, backgroundColor: tones[tone].surface }]}
+    >
       <Paper hasTopEdge={false} style={styles.paper}>
         <View style={bitmap ? [styles.viewport, { maxHeight }] : { height: maxHeight }}>
           {bitmap && <BitmapImage bitmap={bitmap} />}

@@ -19,8 +19,9 @@ const MAX_BLOCK_COUNT = 7;
 const MAX_BLOCK_ROW_COUNT = 512;
 
 function StripBlockImage({ block }: { block: StripBlock }) {
-  const bitmap = useStripBitmaps({ blocks: [block] }).value?.at(0);
-  if (!bitmap) return null;
+  const { value: bitmaps, isLoading } = useStripBitmaps({ blocks: [block] });
+  const bitmap = bitmaps?.at(0);
+  if (!bitmap) return <View aria-busy={isLoading} />;
   const endRow = Math.min(bitmap.rowCount - STRIP_MARGIN_DOTS, MAX_BLOCK_ROW_COUNT);
   return (
     <View style={styles.bitmap}>
@@ -52,7 +53,11 @@ function TemplateThumbnail({ kind, values, design, height, tone }: TemplateThumb
   const isMeasured = scale > 0 && rowCount > 0;
 
   return (
-    <View aria-hidden style={[styles.tile, { height, backgroundColor: tones[tone].surface }]}>
+    <View
+      aria-hidden
+      aria-busy={!isMeasured}
+      style={[styles.tile, { height, backgroundColor: tones[tone].surface }]}
+    >
       <Paper style={styles.paper}>
         <View
           onLayout={({ nativeEvent }) => setScale(nativeEvent.layout.width / STRIP_WIDTH_DOTS)}

@@ -53,7 +53,7 @@ test('printer queue and history', async ({ app }) => {
   await limitPaper(app, 100);
   await printTestPage(app);
   await app.getControl(app.t('common.retry')).waitFor();
-  await saveScreenshot(app, 'printer-out-of-paper');
+  await saveScreenshot(app, 'printer-out-of-paper', { includesToast: true });
 
   await setPrinterCondition(app, { isPaperOut: false });
   await setPrinterTimeScale(app, 0.5);

@@ -1,3 +1,5 @@
+import { PNG } from 'pngjs';
+
 import { test } from '../support/fixtures';
 import { readLiveStrip } from '../support/imageAndTextTools';
 import {
@@ -14,7 +16,7 @@ const CHINESE_TEXT =
 
 test('scanner', async ({ app, locale }) => {
   await app.openRoute('/tools/scanner');
-  await saveScreenshot(app, 'scanner-camera');
+  await saveScreenshot(app, 'scanner-permission-denied');
 
   await pickScanPhoto(app, locale?.startsWith('zh') ? CHINESE_TEXT : SCANNED_TEXT);
   await saveScreenshot(app, 'scanner-crop');
@@ -36,6 +38,32 @@ test('scanner', async ({ app, locale }) => {
   await app.getControl(app.t('scanner.copy')).waitFor({ timeout: 120_000 });
   await readLiveStrip(app);
   await saveScreenshot(app, 'scanner-text');
+});
+
+test('blank scan', async ({ app }) => {
+  const png = new PNG({ width: 800, height: 600 });
+  png.data.fill(255);
+  await app.openRoute('/tools/scanner');
+  await app.pickFiles(app.t('photo.choosePhoto'), {
+    name: 'blank.png',
+    mimeType: 'image/png',
+    buffer: PNG.sync.write(png),
+  });
+  await app.tapControl(app.t('scanner.next'));
+  await saveScreenshot(app, 'scanner-blank');
+
+  await app.tapControl(app.t('common.preview'));
+  await app.getText(app.t('preview.blankPage')).waitFor();
+  await saveScreenshot(app, 'preview-blank');
+  await app.tapControl(app.t('preview.goBack'));
+
+  await app.tapControl(app.t('scanner.outputs.text'), 'radio');
+  await app.getText(app.t('scanner.noText')).waitFor({ timeout: 120_000 });
+  await saveScreenshot(app, 'scanner-no-text');
+
+  await app.fillField(app.t('scanner.text'), SCANNED_TEXT);
+  await app.tapControl(app.t('scanner.newScan'));
+  await saveScreenshot(app, 'scanner-discard');
 });
 
 test('web page', ({ app }) =>

@@ -53,7 +53,7 @@ test('my templates', async ({ app }) => {
   await app.tapControl(app.t('common.close'));
   await waitForCapturedStrip(app);
   await app.tapControl(app.t('common.preview'));
-  await saveScreenshot(app, 'template-editor-invalid');
+  await saveScreenshot(app, 'template-editor-invalid', { includesToast: true });
   await app.tapControl(app.t('common.back'));
 
   for (const kind of ['calendar', 'wifiCard', 'rewardChart'] as const) {
