@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 
 import PrinterMonitor from '@/components/Printer/PrinterMonitor';
-import ToastHost from '@/components/ui/ToastHost';
+import ToastProvider from '@/components/ui/ToastProvider';
 import ViewCaptureProvider from '@/components/ViewCapture/ViewCaptureProvider';
 
 export { default as ErrorBoundary } from '@/components/CrashScreen';
@@ -13,16 +13,17 @@ export default function RootLayout() {
   return (
     <ViewCaptureProvider>
       <StatusBar style="dark" />
-      <Stack
-        screenOptions={{
-          headerShown: false,
-          animation: 'slide_from_right',
-          // iOS 26 otherwise treats a rightward drag anywhere as a back swipe.
-          fullScreenGestureEnabled: false,
-        }}
-      />
+      <ToastProvider>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            animation: 'slide_from_right',
+            // iOS 26 otherwise treats a rightward drag anywhere as a back swipe.
+            fullScreenGestureEnabled: false,
+          }}
+        />
+      </ToastProvider>
       <PrinterMonitor />
-      <ToastHost />
     </ViewCaptureProvider>
   );
 }

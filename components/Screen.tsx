@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,7 @@ import PrinterChip from '@/components/Printer/PrinterChip';
 import Backdrop from '@/components/ui/Backdrop';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 import { colors, layout, radii, spacing } from '@/components/ui/theme';
+import { useToastInset } from '@/components/ui/ToastProvider';
 import { useBackSwipeLock } from '@/hooks/useBackSwipeLock';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { navigateBack } from '@/utils/navigation';
@@ -35,6 +36,8 @@ export default function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastInset(footer ? footerHeight : 0);
   useHardwareBack(onBack);
   useBackSwipeLock(onBack !== undefined);
 
@@ -64,7 +67,12 @@ export default function Screen({
           )}
         </View>
         {footer && (
-          <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+          >
+            {footer}
+          </View>
         )}
       </KeyboardAvoidingView>
     </View>

@@ -27,15 +27,13 @@ const TOAST_RENDERERS: ToastConfig = {
 };
 
 /** Displays the toasts of `showToast`. Touches pass through to the controls beneath. */
-export default function ToastHost() {
-  const insets = useSafeAreaInsets();
+export default function ToastHost({ footerHeight = 0 }: { footerHeight?: number }) {
+  const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  // The library reads `bottomOffset` only when a toast appears, and a footer can grow after that.
+  const bottom = Math.max(0, footerHeight + spacing.md - bottomOffset);
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Toast
-        config={TOAST_RENDERERS}
-        position="bottom"
-        bottomOffset={insets.bottom + BOTTOM_OFFSET}
-      />
+    <View style={[StyleSheet.absoluteFill, styles.overlay, { bottom }]}>
+      <Toast config={TOAST_RENDERERS} position="bottom" bottomOffset={bottomOffset} />
     </View>
   );
 }
