@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import QuestionFields from '@/components/Mistake/QuestionFields';
 import Screen from '@/components/Screen';
@@ -56,7 +56,7 @@ export default function QuestionStep({ photo }: { photo: Photo | null }) {
       onBack={() => dispatch(setCaptureStep(photo ? 'crop' : 'photo'))}
       footer={
         <>
-          {!photo && <SavedQuestionsBar />}
+          {!photo && !hasContent && <SavedQuestionsBar />}
           <View style={layout.row}>
             <Button
               label={t('common.save')}
@@ -71,7 +71,7 @@ export default function QuestionStep({ photo }: { photo: Photo | null }) {
               icon="printer"
               isDisabled={isSaveDisabled}
               onPress={() => saveQuestion('print')}
-              style={layout.fill}
+              style={styles.printButton}
             />
           </View>
         </>
@@ -99,3 +99,7 @@ export default function QuestionStep({ photo }: { photo: Photo | null }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  printButton: { flex: 2 },
+});

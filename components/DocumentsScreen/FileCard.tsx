@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
+import { useHasLargeText } from '@/components/ui/fontScale';
 import IconTile from '@/components/ui/IconTile';
 import { layout } from '@/components/ui/theme';
 import type { PickedDocument } from '@/pdf/pickDocument';
@@ -27,9 +28,10 @@ interface FileCardProps {
 
 export default function FileCard({ file, pageCount, children }: FileCardProps) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <Card style={layout.row}>
-      <IconTile {...FORMAT_TILES[file.format]} />
+      {!hasLargeText && <IconTile {...FORMAT_TILES[file.format]} />}
       <View style={layout.fill}>
         <AppText variant="heading" numberOfLines={2}>
           {file.name}

@@ -48,7 +48,7 @@ export default function MatchCard({
         onPress={onPress}
         style={styles.question}
       >
-        <View style={layout.row}>
+        <View style={[layout.wrappingRow, styles.header]}>
           <SelectionMark isSelected={isSelected} />
           <Tag
             tone={isSameQuestion ? 'green' : 'amber'}
@@ -56,9 +56,7 @@ export default function MatchCard({
               percentage: Math.round(match.score * 100),
             })}
           />
-          <AppText variant="secondary" style={layout.fill}>
-            {details.join(' · ')}
-          </AppText>
+          <AppText variant="secondary">{details.join(' · ')}</AppText>
         </View>
         <MathText
           text={match.stem}
@@ -90,6 +88,7 @@ export default function MatchCard({
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   question: { gap: spacing.sm, padding: spacing.md },
+  header: { rowGap: spacing.xs },
   answerSection: { marginTop: -spacing.sm, paddingHorizontal: spacing.sm },
   answer: {
     gap: spacing.sm,

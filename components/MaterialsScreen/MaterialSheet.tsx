@@ -100,7 +100,12 @@ export default function MaterialSheet({ content, onClose }: MaterialSheetProps) 
               onPress={() => setStep('insert')}
               style={layout.fill}
             />
-            <Button label={t('common.preview')} onPress={handlePreview} style={layout.fill} />
+            <Button
+              label={t('common.preview')}
+              icon="printer-eye"
+              onPress={handlePreview}
+              style={layout.fill}
+            />
           </View>
         </>
       )}

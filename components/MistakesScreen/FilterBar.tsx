@@ -45,7 +45,7 @@ export default function FilterBar({ filter, onChange }: FilterBarProps) {
         >
           <Select
             label={t('common.subject')}
-            chipLabel={filter.subject === null ? t('mistakes.list.subjectChip') : undefined}
+            chipLabel={filter.subject === null ? t('common.subject') : undefined}
             options={[{ value: null, label: t('mistakes.list.allSubjects') }, ...subjectOptions]}
             value={filter.subject}
             onChange={(subject) => onChange({ subject })}

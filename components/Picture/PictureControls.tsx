@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/ui/AppText';
 import Chip from '@/components/ui/Chip';
+import { useHasLargeText } from '@/components/ui/fontScale';
 import HapticPressable from '@/components/ui/HapticPressable';
 import IconButton from '@/components/ui/IconButton';
 import SliderRow from '@/components/ui/SliderRow';
@@ -48,6 +49,7 @@ function DitherStylePanel({ value, onChange }: StyleProps) {
 
 function TonePanel({ value: { tone }, onChange }: StyleProps) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[layout.row, styles.sliders]}>
       {TONE_FIELDS.map((field) => (
@@ -55,6 +57,7 @@ function TonePanel({ value: { tone }, onChange }: StyleProps) {
           <SliderRow
             label={t(`image.${field}`)}
             value={Math.round(50 + 50 * tone[field])}
+            valueText={hasLargeText ? '' : undefined}
             min={0}
             max={100}
             step={2}
@@ -123,6 +126,6 @@ const styles = StyleSheet.create({
   selectedTab: { borderColor: colors.success },
   panel: { minHeight: 64, justifyContent: 'center' },
   chips: { flexGrow: 1, alignItems: 'center', gap: 6 },
-  chip: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  chip: { flexGrow: 1, paddingHorizontal: spacing.xs },
   sliders: { gap: spacing.md },
 });

@@ -47,5 +47,5 @@ export default function PrintJobOptions({
 
 const styles = StyleSheet.create({
   densityRow: { justifyContent: 'space-between' },
-  densityControl: { flexBasis: 212, flexGrow: 1, maxWidth: 256 },
+  densityControl: { flexBasis: 200, flexGrow: 1, maxWidth: 256 },
 });

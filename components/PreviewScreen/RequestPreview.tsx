@@ -31,6 +31,7 @@ export default function RequestPreview({ request }: { request: PrintRequest }) {
     renderWithProgress,
   );
   const bitmaps = isLoading ? [] : (value ?? []);
+  const hasPrintControls = isLoading || bitmaps.length > 0 || documents.length > 1;
 
   function renderStatus() {
     if (isLoading) {
@@ -69,7 +70,7 @@ export default function RequestPreview({ request }: { request: PrintRequest }) {
     <Screen
       title={t('preview.title')}
       isScrollable={false}
-      footer={<PrintControls request={request} shownBitmaps={bitmaps} />}
+      footer={hasPrintControls && <PrintControls request={request} shownBitmaps={bitmaps} />}
     >
       {documents.length > 1 && (
         <DocumentPager index={documentIndex} count={documents.length} onChange={setDocumentIndex} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/ui/AppText';
+import { useMaxHeaderFontScale } from '@/components/ui/fontScale';
 import HapticPressable from '@/components/ui/HapticPressable';
 import Icon, { type IconName } from '@/components/ui/Icon';
 import { colors, MIN_TOUCH_SIZE, radii, spacing, type Tone, tones } from '@/components/ui/theme';
@@ -28,12 +29,11 @@ const APPEARANCES: Record<ChipState, Appearance> = {
   lowBattery: { icon: 'battery-alert-variant-outline', tone: 'coral' },
 };
 const BATTERY_WARNING_APPEARANCE: Appearance = { icon: 'battery-20', tone: 'amber' };
-/** Leaves room for the screen title at large text sizes. */
-const MAX_FONT_SCALE = 1.3;
 
 /** The printer's state, in every header. A badge counts the jobs that are waiting. */
 export default function PrinterChip() {
   const { t } = useTranslation();
+  const maxFontScale = useMaxHeaderFontScale();
   const chipState = useAppSelector(selectChipState);
   const status = useAppSelector((state) => state.printer.status);
   const waitingCount = useAppSelector((state) =>
@@ -63,7 +63,7 @@ export default function PrinterChip() {
         <AppText
           variant="label"
           color={tones[tone].text}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
           style={styles.label}
         >
           {label}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import DensityControl from '@/components/Printer/DensityControl';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
+import FormGroup from '@/components/ui/FormGroup';
 import ListRow from '@/components/ui/ListRow';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import { supportsDensity } from '@/printer/protocols';
@@ -55,10 +56,12 @@ export default function CurrentPrinterCard({ printer }: { printer: SavedPrinter 
       />
       <StatusTiles status={status} />
       {supportsDensity(printer.family) && (
-        <DensityControl
-          value={printer.density}
-          onChange={(density) => dispatch(updatePrinterSettings({ density }))}
-        />
+        <FormGroup label={t('printer.density')}>
+          <DensityControl
+            value={printer.density}
+            onChange={(density) => dispatch(updatePrinterSettings({ density }))}
+          />
+        </FormGroup>
       )}
     </Card>
   );

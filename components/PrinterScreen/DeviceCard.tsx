@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Icon from '@/components/ui/Icon';
-import { colors, layout } from '@/components/ui/theme';
+import { colors, layout, spacing } from '@/components/ui/theme';
 import type { ScannedDevice } from '@/types/printer';
 
 import ConnectButton from './ConnectButton';
@@ -28,16 +28,18 @@ export default function DeviceCard({ device, onConnect }: DeviceCardProps) {
 
   return (
     <Card style={styles.card}>
-      <Icon name={signal.icon} color={colors.secondaryText} />
       <View style={layout.fill}>
         <AppText variant="heading" numberOfLines={2}>
           {name || t('printer.unnamed')}
         </AppText>
-        <AppText variant="secondary">
-          {detection.kind === 'unsupported'
-            ? t(`printer.scan.unsupported.${detection.reason}`)
-            : t(`printer.scan.signals.${signal.name}`)}
-        </AppText>
+        {detection.kind === 'unsupported' ? (
+          <AppText variant="secondary">{t(`printer.scan.unsupported.${detection.reason}`)}</AppText>
+        ) : (
+          <View style={[layout.row, styles.signal]}>
+            <Icon name={signal.icon} size={16} color={colors.secondaryText} />
+            <AppText variant="secondary">{t(`printer.scan.signals.${signal.name}`)}</AppText>
+          </View>
+        )}
       </View>
       {detection.kind !== 'unsupported' && <ConnectButton device={device} onPress={onConnect} />}
     </Card>
@@ -46,4 +48,5 @@ export default function DeviceCard({ device, onConnect }: DeviceCardProps) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
+  signal: { gap: spacing.xs },
 });

@@ -56,7 +56,7 @@ export default function DueSummaryCard() {
         <AppText variant="secondary">
           {streakDayCount > 0
             ? t('review.summary.streak', { dayCount: streakDayCount })
-            : t('review.summary.noStreak')}
+            : t(dueCount > 0 ? 'review.summary.noStreak' : 'review.summary.upToDate')}
         </AppText>
       </View>
       <Button

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import QueryStatus from '@/components/QueryStatus';
+import Card from '@/components/ui/Card';
 import EmptyState from '@/components/ui/EmptyState';
 import { layout, spacing } from '@/components/ui/theme';
 import { getReviewPlan } from '@/db/reviewPlan';
 import { useNotebookQuery } from '@/hooks/useNotebookQuery';
 
 import AnalysisCharts from './AnalysisCharts';
+import ReminderSetting from './ReminderSetting';
 import ReviewActions from './ReviewActions';
 import ReviewCard from './ReviewCard';
 import UpcomingChart from './UpcomingChart';
@@ -16,9 +18,17 @@ import UpcomingChart from './UpcomingChart';
 function FinishedState({ reviewedCount }: { reviewedCount: number }) {
   const { t } = useTranslation();
   return reviewedCount > 0 ? (
-    <EmptyState icon="check-decagram" title={t('review.finishedTitle')} message={t('review.finishedMessage', { count: reviewedCount })} />
+    <EmptyState
+      icon="check-decagram"
+      title={t('review.finishedTitle')}
+      message={t('review.finishedMessage', { count: reviewedCount })}
+    />
   ) : (
-    <EmptyState icon="calendar-check-outline" title={t('review.nothingDueTitle')} message={t('review.nothingDueMessage')} />
+    <EmptyState
+      icon="calendar-check-outline"
+      title={t('review.nothingDueTitle')}
+      message={t('review.nothingDueMessage')}
+    />
   );
 }
 
@@ -44,6 +54,9 @@ export default function ReviewPlan() {
           )}
           <ReviewActions plan={plan} />
           <UpcomingChart days={plan.upcomingDays} />
+          <Card>
+            <ReminderSetting />
+          </Card>
           <AnalysisCharts />
         </>
       ) : (

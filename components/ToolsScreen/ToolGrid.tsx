@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
+import { useHasLargeText } from '@/components/ui/fontScale';
 import HapticPressable from '@/components/ui/HapticPressable';
 import IconTile from '@/components/ui/IconTile';
 import { colors, spacing } from '@/components/ui/theme';
 
 import type { Tool } from './toolCatalog';
-
-/** The window width, at normal text size, below which the longest name overflows a quarter. */
-const MIN_FOUR_COLUMN_WIDTH = 320;
 
 interface ToolGridProps {
   title: string;
@@ -20,8 +18,7 @@ interface ToolGridProps {
 
 export default function ToolGrid({ title, tools, onOpenTool }: ToolGridProps) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const tileWidth = width / fontScale < MIN_FOUR_COLUMN_WIDTH ? '33%' : '25%';
+  const tileWidth = useHasLargeText() ? '33%' : '25%';
   return (
     <Card role="group" aria-label={title}>
       <AppText role="heading" variant="heading">

@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import AppText from './AppText';
+import { useHasLargeText } from './fontScale';
 import HapticPressable from './HapticPressable';
 import Icon, { type IconName } from './Icon';
 import { colors, MIN_TOUCH_SIZE, radii, shadows, spacing } from './theme';
@@ -19,6 +20,7 @@ export interface ButtonProps {
   /** While a returned promise is pending the button is busy; a rejection becomes a toast. */
   onPress: () => unknown;
   variant?: keyof typeof CONTENT_COLORS;
+  /** Omitted when large text needs its width. */
   icon?: IconName;
   isCompact?: boolean;
   isDisabled?: boolean;
@@ -39,6 +41,7 @@ export default function Button({
   style,
 }: ButtonProps) {
   const { runAction, isRunning } = useAsyncAction(onPress);
+  const hasLargeText = useHasLargeText();
   const hasSpinner = isBusy || isRunning;
   const contentColor = CONTENT_COLORS[variant];
 
@@ -48,10 +51,18 @@ export default function Button({
       aria-busy={hasSpinner}
       disabled={isDisabled || hasSpinner}
       onPress={runAction}
-      style={[styles.button, isCompact && styles.compact, styles[variant], style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        hasLargeText && styles.largeText,
+        styles[variant],
+        style,
+      ]}
     >
       {hasSpinner && <ActivityIndicator color={contentColor} />}
-      {!hasSpinner && icon && <Icon name={icon} size={isCompact ? 18 : 20} color={contentColor} />}
+      {!hasSpinner && !hasLargeText && icon && (
+        <Icon name={icon} size={isCompact ? 18 : 20} color={contentColor} />
+      )}
       <AppText
         variant={isCompact ? 'label' : 'heading'}
         color={contentColor}
@@ -77,6 +88,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, gap: spacing.xs, paddingHorizontal: spacing.lg },
+  largeText: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.action, boxShadow: shadows.action },
   success: { backgroundColor: colors.successText },

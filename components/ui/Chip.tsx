@@ -1,6 +1,7 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import AppText from './AppText';
+import { useHasLargeText } from './fontScale';
 import HapticPressable from './HapticPressable';
 import Icon, { type IconName } from './Icon';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from './theme';
@@ -27,6 +28,7 @@ export default function Chip({
   accessibilityLabel = label,
   style,
 }: ChipProps) {
+  const hasLargeText = useHasLargeText();
   const contentColor = isSelected ? colors.successText : colors.bodyText;
   return (
     <HapticPressable
@@ -35,7 +37,7 @@ export default function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected, style]}
+      style={[styles.chip, hasLargeText && styles.largeText, isSelected && styles.selected, style]}
     >
       <AppText variant="label" color={contentColor} isCentered style={styles.label}>
         {label}
@@ -60,6 +62,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.surface,
   },
+  largeText: { paddingHorizontal: spacing.sm },
   selected: { borderColor: colors.success, backgroundColor: colors.successSurface },
   label: { flexShrink: 1 },
 });

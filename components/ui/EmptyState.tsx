@@ -6,6 +6,7 @@ import printerIllustration from '@/assets/images/printer.png';
 
 import AppText from './AppText';
 import Card from './Card';
+import { useHasLargeText } from './fontScale';
 import type { IconName } from './Icon';
 import IconTile from './IconTile';
 import { colors, layout, spacing, type Tone } from './theme';
@@ -28,8 +29,9 @@ export default function EmptyState({
   tone = 'green',
   children,
 }: EmptyStateProps) {
+  const hasLargeText = useHasLargeText();
   return (
-    <Card style={styles.card}>
+    <Card style={!hasLargeText && styles.card}>
       <View style={[layout.column, styles.summary]}>
         {icon ? (
           <IconTile icon={icon} tone={tone} size={64} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
+import { useHasLargeText } from './fontScale';
 import HapticPressable from './HapticPressable';
 import Icon, { type IconName } from './Icon';
 import IconTile from './IconTile';
@@ -11,6 +12,7 @@ import { useAsyncAction } from './useAsyncAction';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Omitted when large text needs its width. */
   icon?: IconName;
   tone?: Tone;
   /** Shown at the right; a row with `onPress` shows a chevron by default. */
@@ -28,9 +30,10 @@ export default function ListRow({
   onPress,
 }: ListRowProps) {
   const { runAction } = useAsyncAction(() => onPress?.());
+  const hasLargeText = useHasLargeText();
   const content = (
     <View style={[layout.row, styles.row]}>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !hasLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={layout.fill}>
         <AppText variant="heading">{title}</AppText>
         {subtitle !== undefined && <AppText variant="secondary">{subtitle}</AppText>}

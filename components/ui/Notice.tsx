@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
 import Button, { type ButtonProps } from './Button';
+import { useHasLargeText } from './fontScale';
 import Icon, { type IconName } from './Icon';
 import { layout, radii, spacing, tones, type Tone } from './theme';
 
@@ -19,9 +20,10 @@ export default function Notice({
   tone = 'amber',
   action,
 }: NoticeProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[layout.row, styles.notice, { backgroundColor: tones[tone].surface }]}>
-      <Icon name={icon} size={20} color={tones[tone].text} />
+      {!hasLargeText && <Icon name={icon} size={20} color={tones[tone].text} />}
       <AppText aria-live="polite" variant="label" color={tones[tone].text} style={styles.message}>
         {message}
       </AppText>
@@ -33,5 +35,5 @@ export default function Notice({
 const styles = StyleSheet.create({
   notice: { padding: spacing.md, borderRadius: radii.card },
   message: { flex: 1, fontWeight: '500' },
-  action: { maxWidth: '42%' },
+  action: { maxWidth: '42%', paddingHorizontal: spacing.md },
 });

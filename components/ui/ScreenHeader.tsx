@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from './AppText';
+import { useMaxHeaderFontScale } from './fontScale';
 import IconButton from './IconButton';
 import { colors, layout, spacing } from './theme';
 
@@ -17,6 +18,7 @@ interface ScreenHeaderProps {
 export default function ScreenHeader({ title, onBack, children }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const maxFontScale = useMaxHeaderFontScale();
   return (
     <View
       style={[
@@ -30,6 +32,7 @@ export default function ScreenHeader({ title, onBack, children }: ScreenHeaderPr
         role="heading"
         variant={onBack ? 'title' : 'tabTitle'}
         numberOfLines={2}
+        maxFontSizeMultiplier={maxFontScale}
         style={layout.fill}
       >
         {title}

@@ -1,6 +1,7 @@
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import Chip from './Chip';
+import { useHasLargeText } from './fontScale';
 import { spacing } from './theme';
 
 export interface Option<Value> {
@@ -18,11 +19,17 @@ interface SegmentedControlProps<Value> {
   columnCount?: number;
 }
 
-/** A few segments get equal widths. More than that are sized by their labels, so that they fit. */
-function getFlexBasis(optionCount: number, columnCount: number | undefined): DimensionValue {
+/** A few segments get equal widths. More, or those with large text, are sized by their labels. */
+function getSegmentSize(
+  optionCount: number,
+  columnCount: number | undefined,
+  hasLargeText: boolean,
+): ViewStyle {
+  if (columnCount === undefined)
+    return { flexBasis: optionCount <= 3 && !hasLargeText ? 0 : 'auto' };
   // One more segment of this width would fit a row only if there were no gaps.
-  if (columnCount !== undefined) return `${100 / (columnCount + 1)}%`;
-  return optionCount <= 3 ? 0 : 'auto';
+  const width = `${100 / (columnCount + 1)}%` as const;
+  return hasLargeText ? { minWidth: width } : { flexBasis: width };
 }
 
 export default function SegmentedControl<Value>({
@@ -32,7 +39,7 @@ export default function SegmentedControl<Value>({
   onChange,
   columnCount,
 }: SegmentedControlProps<Value>) {
-  const flexBasis = getFlexBasis(options.length, columnCount);
+  const segmentSize = getSegmentSize(options.length, columnCount, useHasLargeText());
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -42,7 +49,7 @@ export default function SegmentedControl<Value>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.segment, { flexBasis }]}
+          style={[styles.segment, segmentSize]}
         />
       ))}
     </View>
@@ -51,5 +58,5 @@ export default function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  segment: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  segment: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

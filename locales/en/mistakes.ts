@@ -25,14 +25,13 @@ export default {
   },
   empty: {
     title: 'Turn a mistake into a slip',
-    message: 'Photograph a question you got wrong.\nPrint a clean copy and review it on time.',
+    message: 'Photograph a question you got wrong. Print a clean copy and review it on time.',
     capture: 'Capture a question',
     choosePhoto: 'Choose a photo',
     type: 'Type it instead',
   },
   list: {
     capture: 'Capture',
-    subjectChip: 'All subjects',
     allSubjects: 'All subjects',
     tag: 'Tag',
     allTags: 'All tags',

@@ -30,7 +30,7 @@ export default {
     label: 'Label',
     sticky: 'Sticky note',
     todo: 'To-do',
-    card: 'Card',
+    card: 'Business card',
     nameTags: 'Name tags',
     priceTag: 'Price tag',
     barcode: 'Barcode',

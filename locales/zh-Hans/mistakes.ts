@@ -30,7 +30,6 @@ export default {
   },
   list: {
     capture: '拍错题',
-    subjectChip: '科目',
     allSubjects: '全部科目',
     tag: '标签',
     allTags: '全部标签',
