@@ -93,7 +93,7 @@ test('cancels its request when closed', async () => {
   const { renderer } = createRenderer();
   const assertion = expect(renderer.getInfo()).rejects.toMatchObject({ code: 'cancelled' });
   await flushPromises();
-  await renderer.close();
+  await renderer.closeRenderer();
   await assertion;
 });
 
@@ -101,6 +101,6 @@ test('deletes its images when closed', async () => {
   const { renderer, fileStore, sendResponse } = createRenderer();
   const uri = renderer.renderPage(1, 'print');
   await sendResponse(IMAGE);
-  await renderer.close();
+  await renderer.closeRenderer();
   expect(fileStore.filesByUri.has(await uri)).toBe(false);
 });

@@ -69,7 +69,7 @@ export class PdfRenderer {
     return info;
   }
 
-  /** Returns the URI of the page's image, which exists until `close`. */
+  /** Returns the URI of the page's image, which exists until `closeRenderer`. */
   renderPage(pageNumber: number, size: PageImageSize): Promise<string> {
     return this.mutex.runExclusive(async () => {
       const key = `${size}:${pageNumber}`;
@@ -81,7 +81,7 @@ export class PdfRenderer {
   }
 
   /** Cancels every request and deletes the images. */
-  async close(): Promise<void> {
+  async closeRenderer(): Promise<void> {
     this.isClosed = true;
     this.pendingRequest?.resolve();
     await this.mutex.waitForUnlock();
@@ -94,7 +94,8 @@ export class PdfRenderer {
   }
 
   private async runCommand<Result>(command: RendererCommand, attemptNumber = 1): Promise<Result> {
-    if (this.isClosed) throw new AppError('cancelled', `${command.type} was cancelled by close`);
+    if (this.isClosed)
+      throw new AppError('cancelled', `${command.type} was cancelled by closeRenderer`);
     if (attemptNumber > MAX_ATTEMPT_COUNT) {
       throw new AppError(
         'renderer_failed',

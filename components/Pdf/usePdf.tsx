@@ -16,7 +16,7 @@ export function usePdf(fileUri: string) {
     () => new PdfRenderer(fileStore, () => setViewKey((key) => key + 1)),
     [fileStore],
   );
-  useEffect(() => () => void renderer.close(), [renderer]);
+  useEffect(() => () => void renderer.closeRenderer(), [renderer]);
 
   const {
     value: info,
