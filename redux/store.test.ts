@@ -18,7 +18,11 @@ test('an oversized draft does not replace the stored one', async () => {
   await waitFor(async () => expect(await readStoredDraft()).toBeDefined());
 
   store.dispatch(patchDraft({ key: 'text', changes: { text: OVERSIZED_TEXT } }));
-  await waitFor(() => expect(showErrorToast).toHaveBeenCalled());
+  await waitFor(() =>
+    expect(showErrorToast).toHaveBeenCalledWith(
+      expect.objectContaining({ code: 'draft_too_large' }),
+    ),
+  );
 
   expect(await readStoredDraft()).toEqual({ text: 'stored' });
 });

@@ -9,6 +9,7 @@ import {
 } from 'redux-remember';
 
 import type { AppServices } from '@/services/types';
+import { AppError } from '@/utils/errors';
 import { showErrorToast } from '@/utils/toast';
 
 import { resetAppState } from './actions';
@@ -35,7 +36,8 @@ function getInitialSlice(sliceName: string): object {
 async function writeSlice(sliceName: string, json: string): Promise<void> {
   const byteCount = new TextEncoder().encode(json).length;
   if (byteCount > MAX_SLICE_BYTE_COUNT) {
-    throw new RangeError(
+    throw new AppError(
+      'draft_too_large',
       `byteCount ${byteCount} of slice ${sliceName} exceeds ${MAX_SLICE_BYTE_COUNT}`,
     );
   }
@@ -67,7 +69,7 @@ export function createAppStore(services: AppServices): Promise<AppStore> {
       prefix: '',
       unserialize: parseStoredSlice,
       errorHandler: (error) =>
-        error instanceof RehydrateError ? reject(error) : showErrorToast(error),
+        error instanceof RehydrateError ? reject(error) : showErrorToast(error.originalError),
     });
 
     const store = configureStore({

@@ -21,6 +21,7 @@ export default {
   converter_unavailable:
     'Word and PowerPoint conversion is unavailable. Save the file as a PDF to print it.',
   conversion_timeout: 'This file took too long to convert. Save it as a PDF to print it.',
+  draft_too_large: 'This is too long to keep as a draft. Shorten it so that your drafts are saved.',
   invalid_code: 'That code is wrong or has expired.',
   mail_failed: 'We could not send the email. Check the address and try again.',
   unreadable_image: 'This picture could not be opened. Try a JPEG or PNG.',

@@ -18,6 +18,7 @@ export default {
   converter_busy: '正在转换的文件太多，请稍后再试。',
   converter_unavailable: '暂时不能转换 Word 和 PPT，请另存为 PDF 后打印。',
   conversion_timeout: '文件转换超时，请另存为 PDF 后打印。',
+  draft_too_large: '内容太长，草稿无法保存。请删减一些。',
   invalid_code: '验证码不正确或已过期。',
   mail_failed: '邮件没有发出，请检查邮箱地址后重试。',
   unreadable_image: '这张图片打不开，请换一张 JPEG 或 PNG 图片。',
