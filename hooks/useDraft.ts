@@ -2,7 +2,7 @@ import { useCallback, useMemo } from 'react';
 
 import { patchDraft, removeDraft } from '@/redux/draftsSlice';
 
-import { useAppDispatch, useAppSelector } from './redux';
+import { useAppDispatch, useAppSelector, useAppStore } from './redux';
 
 /**
  * Editor state that survives Back and a restart. `initialDraft` must be a stable reference, and
@@ -10,6 +10,7 @@ import { useAppDispatch, useAppSelector } from './redux';
  */
 export function useDraft<Draft extends object>(key: string, initialDraft: Draft) {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const storedChanges = useAppSelector((state) => state.drafts[key]);
 
   const draft = useMemo<Draft>(
@@ -26,5 +27,10 @@ export function useDraft<Draft extends object>(key: string, initialDraft: Draft)
     dispatch(removeDraft(key));
   }, [dispatch, key]);
 
-  return { draft, updateDraft, resetDraft };
+  /** Use this after an `await`, when `draft` can be stale. */
+  function getCurrentDraft(): Draft {
+    return { ...initialDraft, ...store.getState().drafts[key] };
+  }
+
+  return { draft, getCurrentDraft, updateDraft, resetDraft };
 }

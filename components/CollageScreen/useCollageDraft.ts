@@ -23,7 +23,7 @@ export type CollageEditor = ReturnType<typeof useCollageDraft>;
 
 export function useCollageDraft() {
   const { fileStore } = useServices();
-  const { draft, updateDraft } = useDraft('collage', INITIAL_DRAFT);
+  const { draft, getCurrentDraft, updateDraft } = useDraft('collage', INITIAL_DRAFT);
   const { photos } = draft;
 
   async function pickAndStorePhotos(maxCount: number): Promise<CollagePhoto[]> {
@@ -34,37 +34,37 @@ export function useCollageDraft() {
     return storedPhotos.map((photo) => ({ ...photo, framing: DEFAULT_FRAMING }));
   }
 
-  function splicePhotos(index: number, replacements: CollagePhoto[]): void {
-    updateDraft({
-      photos: [...photos.slice(0, index), ...replacements, ...photos.slice(index + 1)],
-    });
+  /** Applies `getPhotos` to the current photos, and deletes the files that are then unused. */
+  async function updatePhotos(
+    getPhotos: (currentPhotos: CollagePhoto[]) => CollagePhoto[],
+    pickedPhotos: CollagePhoto[] = [],
+  ): Promise<void> {
+    const currentPhotos = getCurrentDraft().photos;
+    const newPhotos = getPhotos(currentPhotos).slice(0, COLLAGE_PHOTO_COUNT_RANGE.max);
+    updateDraft({ photos: newPhotos });
+    const unusedPaths = [...currentPhotos, ...pickedPhotos]
+      .map(({ path }) => path)
+      .filter((path) => !newPhotos.some((photo) => photo.path === path));
+    await deleteFiles(fileStore, unusedPaths);
+  }
+
+  function splicePhotos(index: number, replacements: CollagePhoto[]): Promise<void> {
+    const { path } = photos[index];
+    return updatePhotos(
+      (currentPhotos) =>
+        currentPhotos.flatMap((photo) => (photo.path === path ? replacements : photo)),
+      replacements,
+    );
   }
 
   async function addPhotos(): Promise<void> {
-    splicePhotos(
-      photos.length,
-      await pickAndStorePhotos(COLLAGE_PHOTO_COUNT_RANGE.max - photos.length),
-    );
+    const pickedPhotos = await pickAndStorePhotos(COLLAGE_PHOTO_COUNT_RANGE.max - photos.length);
+    await updatePhotos((currentPhotos) => [...currentPhotos, ...pickedPhotos], pickedPhotos);
   }
 
   async function replacePhoto(index: number): Promise<void> {
     const replacements = await pickAndStorePhotos(1);
-    if (replacements.length === 0) return;
-    splicePhotos(index, replacements);
-    await deleteFiles(fileStore, [photos[index].path]);
-  }
-
-  async function removePhoto(index: number): Promise<void> {
-    splicePhotos(index, []);
-    await deleteFiles(fileStore, [photos[index].path]);
-  }
-
-  async function removeAllPhotos(): Promise<void> {
-    updateDraft({ photos: [] });
-    await deleteFiles(
-      fileStore,
-      photos.map(({ path }) => path),
-    );
+    if (replacements.length > 0) await splicePhotos(index, replacements);
   }
 
   function swapWithNext(index: number): void {
@@ -81,10 +81,10 @@ export function useCollageDraft() {
     photos: photos.map((photo) => ({ ...photo, uri: fileStore.getUri(photo.path) })),
     addPhotos,
     replacePhoto,
-    removePhoto,
-    removeAllPhotos,
+    removePhoto: (index: number) => splicePhotos(index, []),
+    removeAllPhotos: () => updatePhotos(() => []),
     swapWithNext,
     setFraming: (index: number, framing: Framing) =>
-      splicePhotos(index, [{ ...photos[index], framing }]),
+      void splicePhotos(index, [{ ...photos[index], framing }]),
   };
 }

@@ -27,12 +27,14 @@ export type ImageTool = keyof typeof INITIAL_DRAFTS;
 
 export function useImageDraft(tool: ImageTool) {
   const { fileStore } = useServices();
-  const { draft, updateDraft } = useDraft(tool, INITIAL_DRAFTS[tool]);
+  const { draft, getCurrentDraft, updateDraft } = useDraft(tool, INITIAL_DRAFTS[tool]);
 
   /** Stores `newPhoto` as the draft's photo, and deletes the file of the previous one. */
   async function replacePhoto(newPhoto: Photo, changes: Partial<ImageDraft>): Promise<void> {
-    updateDraft({ ...changes, photo: await storeDraftPhoto(fileStore, newPhoto) });
-    if (draft.photo) await deleteFiles(fileStore, [draft.photo.path]);
+    const storedPhoto = await storeDraftPhoto(fileStore, newPhoto);
+    const previousPhoto = getCurrentDraft().photo;
+    updateDraft({ ...changes, photo: storedPhoto });
+    if (previousPhoto) await deleteFiles(fileStore, [previousPhoto.path]);
   }
 
   const photo = useStoredPhoto(draft.photo);

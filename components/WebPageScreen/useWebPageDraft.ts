@@ -20,13 +20,13 @@ const INITIAL_DRAFT: WebPageDraft = {
 
 export function useWebPageDraft() {
   const { fileStore } = useServices();
-  const { draft, updateDraft } = useDraft('webPage', INITIAL_DRAFT);
+  const { draft, getCurrentDraft, updateDraft } = useDraft('webPage', INITIAL_DRAFT);
   const { capturePaths } = draft;
 
   async function appendCapture(png: Uint8Array): Promise<void> {
     const path = `drafts/${nanoid()}.png`;
     await fileStore.writeFile(path, png);
-    updateDraft({ capturePaths: [...capturePaths, path] });
+    updateDraft({ capturePaths: [...getCurrentDraft().capturePaths, path] });
   }
 
   async function truncateCaptures(captureCount: number): Promise<void> {
