@@ -47,7 +47,7 @@ describe.each(FAMILY_MODEL_NAMES)('%s', (name) => {
 
   it('fails when the connection drops', async () => {
     const { clock, printer, printBitmap } = await createConnectedFixture(name);
-    clock.setTimer(() => printer.disconnect(), 1000);
+    clock.setTimer(() => printer.closeConnection(), 1000);
     await expect(printBitmap(MEDIUM_BITMAP)).rejects.toMatchObject({ code: 'disconnected' });
   });
 

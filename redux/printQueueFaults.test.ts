@@ -17,7 +17,7 @@ const ROW_DURATION_MS = 24;
 const FAULT_INJECTORS = {
   outOfPaper: ({ printer }) => printer.setCondition({ isPaperOut: true }),
   lowBattery: ({ printer }) => printer.setCondition({ batteryPercent: 3 }),
-  disconnect: ({ printer }) => printer.disconnect(),
+  disconnect: ({ printer }) => printer.closeConnection(),
   hungWrite: ({ printer }) => (printer.linkFaults.shouldHangNextWrite = true),
   restart: (fixture) => fixture.restartApp(),
 } satisfies Record<string, (fixture: QueueFixture) => unknown>;

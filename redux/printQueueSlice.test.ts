@@ -167,7 +167,7 @@ describe('out of paper in the second of three copies', () => {
 describe('disconnection', () => {
   async function dropAndReconnect(fixture: QueueFixture, printoutIndex: number) {
     await runUntilPrinting(fixture, printoutIndex);
-    fixture.printer.disconnect();
+    fixture.printer.closeConnection();
     await fixture.clock.runUntilSettled(fixture.store.dispatch(refreshPrinter()));
   }
 
@@ -192,7 +192,7 @@ describe('disconnection', () => {
 describe('restart', () => {
   it('prints a job that was queued in an earlier launch', async () => {
     const fixture = await createConnectedQueueFixture();
-    fixture.printer.disconnect();
+    fixture.printer.closeConnection();
     await fixture.enqueueBitmap(FIRST_BITMAP);
     await fixture.restartApp();
     await fixture.runUntilIdle();

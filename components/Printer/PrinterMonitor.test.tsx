@@ -41,7 +41,7 @@ it('reconnects on return to the foreground', async () => {
   const addEventListener = jest.spyOn(AppState, 'addEventListener');
   const { printer, runUntilIdle } = await renderMonitor('X6h');
   const [[, handleAppState]] = addEventListener.mock.calls;
-  act(() => printer.disconnect());
+  act(() => printer.closeConnection());
   await act(runUntilIdle);
   expect(printer.isConnected()).toBe(false);
   handleAppState('active');

@@ -43,7 +43,7 @@ export default function FaultControls({ printer }: { printer: FakePrinter }) {
           isSelected={linkFaults.shouldHangNextWrite}
           onPress={() => Object.assign(linkFaults, { shouldHangNextWrite: true })}
         />
-        <Chip label="Drop connection" onPress={() => printer.disconnect()} />
+        <Chip label="Drop connection" onPress={() => printer.closeConnection()} />
       </View>
       <SegmentedControl
         label="Fake battery"

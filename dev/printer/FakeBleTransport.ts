@@ -25,7 +25,7 @@ export class FakeBleTransport implements BleTransport {
 
   setProblem(problem: BluetoothProblem | null): void {
     this.problem = problem;
-    if (this.isRadioUnavailable()) this.printers.forEach((printer) => printer.disconnect());
+    if (this.isRadioUnavailable()) this.printers.forEach((printer) => printer.closeConnection());
     this.stateListeners.forEach((listener) => listener());
   }
 

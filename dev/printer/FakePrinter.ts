@@ -114,7 +114,7 @@ export class FakePrinter implements FirmwareHost {
   setCondition(change: Partial<FakeCondition>): void {
     this.condition = { ...this.condition, ...change };
     const { isPoweredOn, isPaperOut, isCoverOpen, isOverheated } = this.condition;
-    if (!isPoweredOn) this.disconnect();
+    if (!isPoweredOn) this.closeConnection();
     this.connection?.firmware.handleConditionChange?.();
     this.engine.isStopped = isPaperOut || isCoverOpen || isOverheated;
     if (this.engine.isStopped) this.engine.abortJobs();
@@ -125,7 +125,7 @@ export class FakePrinter implements FirmwareHost {
   }
 
   openConnection(onDisconnect: () => void): BleConnection {
-    this.disconnect();
+    this.closeConnection();
     const connection: OpenConnection = {
       firmware: this.model.createFirmware(this),
       listeners: new Map(),
@@ -144,12 +144,12 @@ export class FakePrinter implements FirmwareHost {
         return () => connection.listeners.delete(shortUuid);
       },
       closeConnection: () => {
-        if (this.connection === connection) this.disconnect();
+        if (this.connection === connection) this.closeConnection();
       },
     };
   }
 
-  disconnect(): void {
+  closeConnection(): void {
     const { connection } = this;
     this.connection = null;
     this.engine.abortJobs();
