@@ -39,6 +39,11 @@ export default function QuestionStep({ photo }: { photo: Photo | null }) {
     },
   );
 
+  function handleBack() {
+    // Unmounting resets `isSaving`, which would allow a second save of the same question.
+    if (!isSaving) dispatch(setCaptureStep(photo ? 'crop' : 'photo'));
+  }
+
   function handleSearchTimeout() {
     if (photo && !question.selectedMatch) saveQuestion('timeout');
   }
@@ -53,7 +58,7 @@ export default function QuestionStep({ photo }: { photo: Photo | null }) {
   return (
     <Screen
       title={t(photo ? 'capture.questionTitle' : 'capture.typedTitle')}
-      onBack={() => dispatch(setCaptureStep(photo ? 'crop' : 'photo'))}
+      onBack={handleBack}
       footer={
         <>
           {!photo && !hasContent && <SavedQuestionsBar />}
