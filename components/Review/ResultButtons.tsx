@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/ui/AppText';
+import { useHasLargeText } from '@/components/ui/fontScale';
 import HapticPressable from '@/components/ui/HapticPressable';
 import { colors, radii, spacing } from '@/components/ui/theme';
 import { useAsyncAction } from '@/components/ui/useAsyncAction';
@@ -22,6 +23,7 @@ const ACTIVATION_DELAY_MS = 300;
 export default function ResultButtons({ question }: { question: WrongQuestion }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const flexBasis = useHasLargeText() ? 'auto' : 0;
   const [isActive, setIsActive] = useState(false);
   const { runAction: submitResult } = useAsyncAction((result: ReviewResult) =>
     dispatch(reviewQuestion({ id: question.id, result })).unwrap(),
@@ -35,8 +37,18 @@ export default function ResultButtons({ question }: { question: WrongQuestion })
   return (
     <View style={styles.row}>
       {RESULTS.map((result) => (
-        <HapticPressable key={result} disabled={!isActive} onPress={() => submitResult(result)} style={[styles.button, styles[result]]}>
-          <AppText variant="heading" color={TEXT_COLORS[result]} numberOfLines={1} adjustsFontSizeToFit>
+        <HapticPressable
+          key={result}
+          disabled={!isActive}
+          onPress={() => submitResult(result)}
+          style={[styles.button, styles[result], { flexBasis }]}
+        >
+          <AppText
+            variant="heading"
+            color={TEXT_COLORS[result]}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {t(`review.results.${result}`)}
           </AppText>
           <AppText variant="secondary" color={TEXT_COLORS[result]}>
@@ -50,7 +62,15 @@ export default function ResultButtons({ question }: { question: WrongQuestion })
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1, minHeight: 54, alignItems: 'center', justifyContent: 'center', padding: spacing.xs, borderRadius: radii.button },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.button,
+  },
   forgot: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   remembered: { backgroundColor: colors.successText },
 });
