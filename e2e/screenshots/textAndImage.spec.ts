@@ -49,6 +49,7 @@ test('print preview', async ({ app }) => {
 
   await setPrinterTimeScale(app, 1);
   await app.tapControl(app.t('preview.longPrint.confirm'));
+  await app.getText(app.t('printer.queue.printingCopy', { copyNumber: 1, copyCount: 9 })).waitFor();
   await saveScreenshot(app, 'preview-printing');
 });
 
