@@ -92,3 +92,14 @@ test('after 8 s the question is saved once, and the late response is ignored', a
   expect(await countRecords(app.services.database)).toMatchObject({ questionCount: 1 });
   expect(screen.queryByText('96% match')).toBeNull();
 });
+
+test('Back is ignored during a save', async () => {
+  jest.spyOn(app.services.fileStore, 'writeFile').mockReturnValue(new Promise(() => undefined));
+  renderRoute(app, '/capture');
+  await screen.findByText('96% match');
+  fireEvent.press(screen.getByText('Save'));
+
+  fireEvent.press(screen.getByLabelText('Back'));
+
+  expect(app.store.getState().capture.step).toBe('question');
+});
