@@ -62,12 +62,28 @@ test('a token left by an earlier install is deleted at launch', async () => {
   expect(await services.tokenStore.getToken()).toBeNull();
 });
 
-test('an interrupted erasure is completed at the next launch', async () => {
-  const { store, services } = await createAppWithRecords();
+test('records created after a failed erasure survive the next launch', async () => {
+  const { store, services } = await createTestApp();
   jest
-    .spyOn(services.tokenStore, 'deleteToken')
+    .spyOn(services.fileStore, 'deleteAllFiles')
     .mockRejectedValueOnce(new Error('Injected failure'));
   await store.dispatch(eraseLocalData());
+  await store.dispatch(addQuestion(createSampleQuestion()));
+
+  await startApp(services);
+
+  expect(await countRecords(services.database)).toMatchObject({ questionCount: 1 });
+});
+
+test('an interrupted erasure is completed at the next launch', async () => {
+  const { store, services } = await createAppWithRecords();
+  // The first step never returns, as when the process is terminated during it.
+  await new Promise<void>((resolve) => {
+    jest
+      .spyOn(services.tokenStore, 'deleteToken')
+      .mockImplementationOnce(() => new Promise(() => resolve()));
+    void store.dispatch(eraseLocalData());
+  });
 
   await startApp(services);
 

@@ -8,7 +8,13 @@ import { SAMPLE_MATCH } from '@/test/FakeBankApi';
 import { rejectWrites } from '@/test/rejectWrites';
 import { DEFAULT_PAGE_SETTINGS } from '@/types/page';
 
-import { addQuestion, removeQuestions, reviewQuestion } from './mistakesSlice';
+import { patchDraft } from './draftsSlice';
+import {
+  addQuestion,
+  removeQuestions,
+  reviewQuestion,
+  getQuestionDraftKeys,
+} from './mistakesSlice';
 import { applyMatch, savePageSettings } from './questionFileThunks';
 
 const STORED_PATHS = ['page.jpg', 'crop.jpg', 'figure.png', 'answer.jpg'];
@@ -78,6 +84,16 @@ test('applying a match replaces the text and figure, and keeps the photos', asyn
     'answer.jpg',
     question.figurePath,
   ]);
+});
+
+test('a match discards the editor draft of the former text', async () => {
+  const { store } = await createAppWithQuestions();
+  const key = getQuestionDraftKeys('first').fields;
+  store.dispatch(patchDraft({ key, changes: { text: 'former text' } }));
+
+  await store.dispatch(applyMatch({ id: 'first', match: SAMPLE_MATCH }));
+
+  expect(store.getState().drafts[key]).toBeUndefined();
 });
 
 test('a match that cannot be saved leaves the files unchanged', async () => {

@@ -10,9 +10,15 @@ import type { PageSettings } from '@/types/page';
 import type { CropRect } from '@/types/photo';
 
 import { createAppThunk, type AppDispatch } from './createAppThunk';
-import { editQuestion } from './mistakesSlice';
+import { removeDraft } from './draftsSlice';
+import { editQuestion, getQuestionDraftKeys } from './mistakesSlice';
 
-async function storeCrop({ fileStore, raster }: AppServices, uri: string, crop: CropRect, directory: string): Promise<string> {
+async function storeCrop(
+  { fileStore, raster }: AppServices,
+  uri: string,
+  crop: CropRect,
+  directory: string,
+): Promise<string> {
   const path = `${directory}/${nanoid()}.jpg`;
   await fileStore.writeFile(path, await encodeCropJpeg(raster, uri, crop));
   return path;
@@ -44,7 +50,10 @@ export const saveAnswerPhoto = createAppThunk(
 /** Saves the settings of the question's photo at `uri`, with a thumbnail of the new crop. */
 export const savePageSettings = createAppThunk(
   'mistakes/savePageSettings',
-  async ({ id, uri, pageSettings }: { id: string; uri: string; pageSettings: PageSettings }, thunkApi) => {
+  async (
+    { id, uri, pageSettings }: { id: string; uri: string; pageSettings: PageSettings },
+    thunkApi,
+  ) => {
     const thumbnailPath = await storeCrop(thunkApi.extra, uri, pageSettings.crop, 'thumbnails');
     await saveChanges(thunkApi, id, { pageSettings, thumbnailPath }, thumbnailPath);
   },
@@ -56,5 +65,7 @@ export const applyMatch = createAppThunk(
   async ({ id, match }: { id: string; match: QuestionMatch }, thunkApi) => {
     const changes = await copyMatchFields(thunkApi.extra, match);
     await saveChanges(thunkApi, id, changes, changes.figurePath);
+    // An unsaved edit of the former text would replace the match in the editor.
+    thunkApi.dispatch(removeDraft(getQuestionDraftKeys(id).fields));
   },
 );

@@ -14,14 +14,19 @@ export async function eraseStoredData({
   tokenStore,
 }: AppServices): Promise<void> {
   await AsyncStorage.setItem(PENDING_ERASURE_KEY, 'true');
-  await tokenStore.deleteToken();
-  await deleteAllRows(database);
-  await database.truncateLog();
-  await Image.clearMemoryCache();
-  await Image.clearDiskCache();
-  await fileStore.deleteAllFiles();
-  // Last, because it also removes the marker.
-  await AsyncStorage.clear();
+  try {
+    await tokenStore.deleteToken();
+    await deleteAllRows(database);
+    await database.truncateLog();
+    await Image.clearMemoryCache();
+    await Image.clearDiskCache();
+    await fileStore.deleteAllFiles();
+    await AsyncStorage.clear();
+  } finally {
+    // The marker outlives only a terminated process. After a reported failure the user can
+    // create new records, which the next launch must not erase.
+    await AsyncStorage.removeItem(PENDING_ERASURE_KEY);
+  }
 }
 
 /** Returns whether an erasure started and did not finish. */

@@ -20,7 +20,7 @@ export default function DocumentsScreen() {
 
   useEffect(() => {
     if (!pickedFile) return undefined;
-    return () => void fileStore.deleteTemporaryFile(pickedFile.uri);
+    return () => void Promise.allSettled([fileStore.deleteTemporaryFile(pickedFile.uri)]);
   }, [fileStore, pickedFile]);
 
   async function handleChooseFile() {
