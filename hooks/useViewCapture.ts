@@ -14,7 +14,7 @@ import type { FileStore } from '@/services/types';
 import type { PictureBlock, StripBlock, StripDocument } from '@/types/strip';
 import type { CapturableBlock, ViewNode } from '@/types/view';
 import { AppError } from '@/utils/errors';
-import { memoize } from '@/utils/memoize';
+import { memoizeFunction } from '@/utils/memoizeFunction';
 import { CONTENT_WIDTH_DOTS, STRIP_MARGIN_DOTS, STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
 
 import { useAsyncValue } from './useAsyncValue';
@@ -39,7 +39,7 @@ const CONTENT_CROP = {
 export function createDocumentCapturer(captureView: CaptureView, fileStore: FileStore) {
   // Superseded calls wait here, and so are aborted before they start a capture.
   const mutex = new Mutex();
-  const capturePicture = memoize(async (nodeJson: string): Promise<PictureBlock> => {
+  const capturePicture = memoizeFunction(async (nodeJson: string): Promise<PictureBlock> => {
     const png = await captureView(JSON.parse(nodeJson) as ViewNode);
     const uri = await fileStore.writeTemporaryFile(png, 'png');
     return { type: 'image', binarizationMode: 'threshold', uri, crop: CONTENT_CROP };

@@ -3,7 +3,7 @@ import { encode as encodeQr } from 'uqr';
 
 import type { AffineMatrix } from '@/types/shape';
 import type { BarcodeBlock, BarcodeFormat, DrawingBlock } from '@/types/strip';
-import { clamp } from '@/utils/clamp';
+import { clampNumber } from '@/utils/clampNumber';
 import { STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
 
 const QUIET_ZONE_MODULES = { qr: 4, code128: 10, ean13: 11 };
@@ -61,7 +61,7 @@ export function buildBarcodeDrawing(
 
   if (format === 'qr') {
     const preferredDots = Math.floor((height ?? DEFAULT_QR_SIDE) / paddedModuleCount);
-    const dots = clamp(preferredDots, MIN_MODULE_DOTS + 1, maxModuleDots);
+    const dots = clampNumber(preferredDots, MIN_MODULE_DOTS + 1, maxModuleDots);
     const x = getCenteredX(moduleCount * dots);
     return drawModules(rows, [dots, 0, 0, dots, x, quietZone * dots], paddedModuleCount * dots);
   }

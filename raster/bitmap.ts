@@ -12,14 +12,6 @@ export function sliceBitmap(bitmap: MonoBitmap, startRow: number, endRow: number
   return { rowCount: bytes.length / BYTES_PER_ROW, bytes };
 }
 
-export function isDotBlack(bitmap: MonoBitmap, x: number, y: number): boolean {
-  return (bitmap.bytes[y * BYTES_PER_ROW + (x >> 3)] & (0x80 >> (x & 7))) !== 0;
-}
-
-export function isRowBlank(bitmap: MonoBitmap, rowIndex: number): boolean {
-  return sliceBitmap(bitmap, rowIndex, rowIndex + 1).bytes.every((byte) => byte === 0);
-}
-
 export function countRows(bitmaps: MonoBitmap[]): number {
   return bitmaps.reduce((rowCount, bitmap) => rowCount + bitmap.rowCount, 0);
 }

@@ -1,13 +1,13 @@
-import { memoize } from '@/utils/memoize';
+import { memoizeFunction } from '@/utils/memoizeFunction';
 
 import type { RasterContext } from './rasterContext';
 
-/** Like `memoize`, for a JSON argument that is compared by value. */
+/** Like `memoizeFunction`, for a JSON argument that is compared by value. */
 export function memoizeByValue<Key, Value>(
   compute: (key: Key) => Value,
   maxEntryCount: number,
 ): (key: Key) => Value {
-  const computeFromJson = memoize(
+  const computeFromJson = memoizeFunction(
     (json: string) => compute(JSON.parse(json) as Key),
     maxEntryCount,
   );
@@ -19,7 +19,7 @@ export function memoizeByContext<Key, Value>(
   compute: (context: RasterContext, key: Key) => Value,
   maxEntryCount: number,
 ): (context: RasterContext, key: Key) => Value {
-  const getCache = memoize(
+  const getCache = memoizeFunction(
     (context: RasterContext) => memoizeByValue((key: Key) => compute(context, key), maxEntryCount),
     1,
   );

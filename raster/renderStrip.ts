@@ -44,7 +44,7 @@ async function renderSection(
       const canvas = surface.getCanvas();
       canvas.clear(scope.skia.Color('white'));
       canvas.translate(margin, section.top - startRow);
-      section.paint(canvas);
+      section.paintContent(canvas);
       binarize(scope.readGrayPixels(surface), sliceBitmap(output, startRow, endRow).bytes);
     } finally {
       surface.dispose();

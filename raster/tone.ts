@@ -1,6 +1,6 @@
 import type { CropRect } from '@/types/photo';
 import type { AutoTone, Picture } from '@/types/picture';
-import { clamp } from '@/utils/clamp';
+import { clampNumber } from '@/utils/clampNumber';
 
 import type { GrayImage } from './grayImage';
 
@@ -43,7 +43,7 @@ function computeAutoCurve(image: GrayImage, { region, ditherStyle }: AutoTone): 
   const lighteningGain = (stretchGain + MIN_MEAN_LUMA / (mean - blackPoint)) / 2;
   const gain = Math.min(MAX_AUTO_GAIN, Math.max(stretchGain, lighteningGain));
   // Without dithering, a dark picture is lifted until its mean lies at the threshold.
-  const lift = clamp(THRESHOLD_LUMA - gain * (mean - blackPoint), 0, MAX_THRESHOLD_LIFT);
+  const lift = clampNumber(THRESHOLD_LUMA - gain * (mean - blackPoint), 0, MAX_THRESHOLD_LIFT);
   return { gain, offset: (ditherStyle === 'none' ? lift : 0) - gain * blackPoint };
 }
 

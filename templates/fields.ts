@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
 import type { FieldKey, FieldValues, OptionName } from '@/types/template';
-import { clamp } from '@/utils/clamp';
+import { clampNumber } from '@/utils/clampNumber';
 
 import { parseRows, splitLines } from './listRows';
 
@@ -93,7 +93,7 @@ export function createKeyField<Option extends OptionName>(
 
 export function createNumberField(options: NumberOptions) {
   const parseValue = (value: string) =>
-    /^\d+$/.test(value) ? clamp(Number(value), options.min, options.max) : options.defaultValue;
+    /^\d+$/.test(value) ? clampNumber(Number(value), options.min, options.max) : options.defaultValue;
   return { type: 'number' as const, ...options, parseValue };
 }
 

@@ -1,6 +1,6 @@
 import type { Shape } from '@/types/shape';
 import type { DrawingBlock, StripBlock, TableBlock } from '@/types/strip';
-import { clamp } from '@/utils/clamp';
+import { clampNumber } from '@/utils/clampNumber';
 import { CONTENT_WIDTH_DOTS } from '@/utils/stripGeometry';
 
 import { createTextShape } from './blocks';
@@ -30,7 +30,7 @@ function buildUprightTable(
   columnWidths: number[],
   hasHeader: boolean,
 ): TableBlock {
-  const size = clamp(getFittingSize(columnWidths), MIN_TEXT_SIZE, 24);
+  const size = clampNumber(getFittingSize(columnWidths), MIN_TEXT_SIZE, 24);
   return {
     type: 'table',
     hasBorders: true,

@@ -1,4 +1,4 @@
-import { clamp } from '@/utils/clamp';
+import { clampNumber } from '@/utils/clampNumber';
 
 export const MIN_TEXT_SIZE = 16;
 /** A headline that would be smaller than this on one line wraps instead. */
@@ -32,7 +32,7 @@ export function estimateWordWidth(text: string): number {
 /** Returns the size at which a headline fills `width` dots, in few lines and with whole words. */
 export function getHeadlineSize(text: string, width: number, maxSize: number): number {
   const oneLineSize = width / estimateTextWidth(text);
-  const wrappedSize = clamp(oneLineSize * TWO_LINE_GAIN, MIN_HEADLINE_SIZE, 36);
+  const wrappedSize = clampNumber(oneLineSize * TWO_LINE_GAIN, MIN_HEADLINE_SIZE, 36);
   const size = oneLineSize >= MIN_HEADLINE_SIZE ? oneLineSize : wrappedSize;
-  return Math.floor(clamp(Math.min(size, width / estimateWordWidth(text)), MIN_TEXT_SIZE, maxSize));
+  return Math.floor(clampNumber(Math.min(size, width / estimateWordWidth(text)), MIN_TEXT_SIZE, maxSize));
 }

@@ -1,6 +1,14 @@
-import { unpackBitmap } from '@/raster/bitmap';
+import { sliceBitmap, unpackBitmap } from '@/raster/bitmap';
 import type { MonoBitmap } from '@/types/bitmap';
-import { STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
+import { BYTES_PER_ROW, STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
+
+export function isDotBlack(bitmap: MonoBitmap, x: number, y: number): boolean {
+  return (bitmap.bytes[y * BYTES_PER_ROW + (x >> 3)] & (0x80 >> (x & 7))) !== 0;
+}
+
+export function isRowBlank(bitmap: MonoBitmap, rowIndex: number): boolean {
+  return sliceBitmap(bitmap, rowIndex, rowIndex + 1).bytes.every((byte) => byte === 0);
+}
 
 export function countBlackDots(bitmap: MonoBitmap): number {
   return unpackBitmap(bitmap).reduce((count, luma) => count + Number(luma === 0), 0);

@@ -9,7 +9,7 @@ import { parsePath } from '@/raster/paint';
 import type { RasterContext } from '@/raster/rasterContext';
 import { type RenderScope, runInRenderScope } from '@/raster/renderScope';
 import type { PrintFont } from '@/types/styledText';
-import { memoize } from '@/utils/memoize';
+import { memoizeFunction } from '@/utils/memoizeFunction';
 
 export const RED_PEN = '#d8323c';
 export const BLUE_PEN = '#2c46b4';
@@ -92,7 +92,7 @@ function drawMarks(
   marks: PageFixture['marks'],
 ): DrawnPage['characters'] {
   const { skia, enums, trackObject } = scope;
-  const getFont = memoize((family: PrintFont) => loadFont(scope, family));
+  const getFont = memoizeFunction((family: PrintFont) => loadFont(scope, family));
   return marks.flatMap((mark) => {
     const paint = trackObject(skia.Paint());
     paint.setColor(skia.Color(mark.color ?? PRINT_COLOR));

@@ -29,8 +29,8 @@ export async function analyzeFixture(
 ): Promise<PageAnalysis & DrawnPage & { words: Word[] }> {
   const context = await rasterContextPromise;
   const drawnPage = await drawPageFixture(context, fixture);
-  const { analyze } = await loadPage(context, drawnPage.uri, DEFAULT_PAGE_SETTINGS.crop);
-  const analysis = await analyze(DEFAULT_PAGE_SETTINGS);
+  const { analyzeInk } = await loadPage(context, drawnPage.uri, DEFAULT_PAGE_SETTINGS.crop);
+  const analysis = await analyzeInk(DEFAULT_PAGE_SETTINGS);
   const words = analysis.elements
     .flatMap((element) => (element.type === 'paragraph' ? element.lines : []))
     .flatMap((line) => line.words);

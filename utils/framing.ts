@@ -1,6 +1,6 @@
 import type { CropRect } from '@/types/photo';
 
-import { clamp } from './clamp';
+import { clampNumber } from './clampNumber';
 
 interface Size {
   width: number;
@@ -30,8 +30,8 @@ export function getFramedCrop(
   const width = cell.width / (photo.width * scale);
   const height = cell.height / (photo.height * scale);
   return {
-    x: clamp(centerX - width / 2, 0, 1 - width),
-    y: clamp(centerY - height / 2, 0, 1 - height),
+    x: clampNumber(centerX - width / 2, 0, 1 - width),
+    y: clampNumber(centerY - height / 2, 0, 1 - height),
     width,
     height,
   };

@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { colors } from '@/components/ui/theme';
 import type { FramedPhoto } from '@/stripBuilders/buildCollageStrip';
-import { clamp } from '@/utils/clamp';
+import { clampNumber } from '@/utils/clampNumber';
 import {
   DEFAULT_FRAMING,
   getFramedCrop,
@@ -71,7 +71,7 @@ export default function CollageCell({
   const pinchGesture = Gesture.Pinch()
     .onStart(handleGestureStart)
     .onChange(({ scaleChange }) =>
-      framing.set({ ...framing.get(), zoom: clamp(framing.get().zoom * scaleChange, 1, MAX_ZOOM) }),
+      framing.set({ ...framing.get(), zoom: clampNumber(framing.get().zoom * scaleChange, 1, MAX_ZOOM) }),
     )
     .onEnd(handleGestureEnd);
   const tapGesture = Gesture.Tap().onStart(() => scheduleOnRN(onPress));

@@ -7,7 +7,7 @@ import ConfirmSheet from '@/components/ui/ConfirmSheet';
 import IconButton from '@/components/ui/IconButton';
 import { layout, spacing } from '@/components/ui/theme';
 import { COLLAGE_PHOTO_COUNT_RANGE } from '@/stripBuilders/collageLayouts';
-import { clamp } from '@/utils/clamp';
+import { clampNumber } from '@/utils/clampNumber';
 import { MAX_ZOOM } from '@/utils/framing';
 
 import type { CollageEditor } from './useCollageDraft';
@@ -26,7 +26,7 @@ function PhotoActions({ editor, selectedIndex }: CollageToolbarProps) {
   const changeZoom = (delta: number) =>
     editor.setFraming(selectedIndex, {
       ...framing,
-      zoom: clamp(framing.zoom + delta, 1, MAX_ZOOM),
+      zoom: clampNumber(framing.zoom + delta, 1, MAX_ZOOM),
     });
   return (
     <>

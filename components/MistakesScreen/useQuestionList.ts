@@ -4,7 +4,7 @@ import { countQuestions, listQuestionIds, listQuestionPage, QUESTION_PAGE_SIZE }
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useNotebookSource } from '@/hooks/useNotebookQuery';
 import { EMPTY_QUESTION_FILTER, type QuestionFilter } from '@/types/mistake';
-import { memoize } from '@/utils/memoize';
+import { memoizeFunction } from '@/utils/memoizeFunction';
 import { toggleItem } from '@/utils/toggleItem';
 
 export type QuestionListState = ReturnType<typeof useQuestionList>;
@@ -19,7 +19,7 @@ export function useQuestionList() {
 
   // Scrolling reads only the new page; a write or a new filter discards the cache.
   const loadPage = useMemo(
-    () => memoize((pageIndex: number) => listQuestionPage(source.database, filter, source.today, pageIndex)),
+    () => memoizeFunction((pageIndex: number) => listQuestionPage(source.database, filter, source.today, pageIndex)),
     [source, filter],
   );
   const loadQuestions = useCallback(async () => {

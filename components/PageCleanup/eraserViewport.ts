@@ -1,7 +1,7 @@
 import type { Point } from '@/components/Photo/cropGeometry';
 import type { CropRect, Photo } from '@/types/photo';
 import type { Box } from '@/types/shape';
-import { clamp } from '@/utils/clamp';
+import { clampNumber } from '@/utils/clampNumber';
 
 const MAX_ZOOM = 8;
 
@@ -9,7 +9,7 @@ type Size = Pick<Box, 'width' | 'height'>;
 
 /** Centres a side that fits in the view, and keeps a longer one covering it. */
 function constrainOffset(offset: number, length: number, viewLength: number): number {
-  return length <= viewLength ? (viewLength - length) / 2 : clamp(offset, viewLength - length, 0);
+  return length <= viewLength ? (viewLength - length) / 2 : clampNumber(offset, viewLength - length, 0);
 }
 
 /** Returns the frame in which the whole crop is visible. */
@@ -31,7 +31,7 @@ export function transformFrame(
   translation: Point,
 ): Box {
   const minScale = Math.min(view.width / frame.width, view.height / frame.height);
-  const factor = clamp(scale, minScale, MAX_ZOOM * minScale);
+  const factor = clampNumber(scale, minScale, MAX_ZOOM * minScale);
   const width = frame.width * factor;
   const height = frame.height * factor;
   return {

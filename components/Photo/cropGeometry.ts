@@ -1,5 +1,5 @@
 import type { CropRect } from '@/types/photo';
-import { clamp } from '@/utils/clamp';
+import { clampNumber } from '@/utils/clampNumber';
 
 /** A position or distance in fractions of the photo's width and height. */
 export interface Point {
@@ -35,20 +35,20 @@ function resizeSpan({ start, length }: Span, edge: Edge, distance: number): Span
   'worklet';
   if (edge === null) return { start, length };
   if (edge === 'end')
-    return { start, length: clamp(length + distance, MIN_CROP_LENGTH, 1 - start) };
-  const newStart = clamp(start + distance, 0, start + length - MIN_CROP_LENGTH);
+    return { start, length: clampNumber(length + distance, MIN_CROP_LENGTH, 1 - start) };
+  const newStart = clampNumber(start + distance, 0, start + length - MIN_CROP_LENGTH);
   return { start: newStart, length: start + length - newStart };
 }
 
 function moveSpan({ start, length }: Span, distance: number): Span {
   'worklet';
-  return { start: clamp(start + distance, 0, 1 - length), length };
+  return { start: clampNumber(start + distance, 0, 1 - length), length };
 }
 
 function createSpan(from: number, to: number): Span {
   'worklet';
-  const start = clamp(Math.min(from, to), 0, 1 - MIN_CROP_LENGTH);
-  return { start, length: clamp(Math.max(from, to) - start, MIN_CROP_LENGTH, 1 - start) };
+  const start = clampNumber(Math.min(from, to), 0, 1 - MIN_CROP_LENGTH);
+  return { start, length: clampNumber(Math.max(from, to) - start, MIN_CROP_LENGTH, 1 - start) };
 }
 
 function joinSpans(horizontal: Span, vertical: Span): CropRect {

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { spacing } from '@/components/ui/theme';
 import type { MonoBitmap } from '@/types/bitmap';
-import { clamp } from '@/utils/clamp';
+import { clampNumber } from '@/utils/clampNumber';
 import { DOTS_PER_MM, STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
 
 import StripView, { MAX_SHOWN_LENGTH_MM } from './StripView';
@@ -17,7 +17,7 @@ export default function SidewaysStripView({ bitmap }: { bitmap: MonoBitmap }) {
   const availableLength = useWindowDimensions().width - 2 * spacing.lg - EDGE_LENGTH;
   const aspectRatio =
     Math.min(bitmap.rowCount, MAX_SHOWN_LENGTH_MM * DOTS_PER_MM) / STRIP_WIDTH_DOTS;
-  const thickness = clamp(availableLength / aspectRatio, MIN_THICKNESS, MAX_THICKNESS);
+  const thickness = clampNumber(availableLength / aspectRatio, MIN_THICKNESS, MAX_THICKNESS);
   return (
     <ScrollView horizontal contentContainerStyle={styles.content}>
       <View style={{ width: thickness * aspectRatio + EDGE_LENGTH, height: thickness }}>

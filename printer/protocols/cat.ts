@@ -1,7 +1,7 @@
 import type { MonoBitmap } from '@/types/bitmap';
 import type { Density } from '@/types/print';
 import type { PrinterStatus } from '@/types/printer';
-import { clamp } from '@/utils/clamp';
+import { clampNumber } from '@/utils/clampNumber';
 import { DOTS_PER_MM } from '@/utils/stripGeometry';
 
 import { expandUuid } from '../BleTransport';
@@ -51,7 +51,7 @@ function decodeStatus(payload: Uint8Array, profile: CatProfile): PrinterStatus {
     isBatteryLow: hasBits(flags, 0x08),
     isBusy: hasBits(flags, 0x80),
     // Level 35 is nearly empty and level 40 is full.
-    batteryPercent: hasBatteryLevel ? clamp((batteryLevel - 35) * 18 + 10, 0, 100) : null,
+    batteryPercent: hasBatteryLevel ? clampNumber((batteryLevel - 35) * 18 + 10, 0, 100) : null,
   };
 }
 

@@ -43,15 +43,15 @@ export function createFormulaPainter(
   const marks = piece.marks.map((mark) => ({
     clip: mark.clip,
     matrix: toSkiaMatrix(mark.transform),
-    paint: mark.type === 'path' ? createPathPainter(mark) : createTextPainter(scope, mark, style),
+    paintContent: mark.type === 'path' ? createPathPainter(mark) : createTextPainter(scope, mark, style),
   }));
   return (canvas) => {
-    for (const { clip, matrix, paint } of marks) {
+    for (const { clip, matrix, paintContent } of marks) {
       canvas.save();
       canvas.scale(style.size, style.size);
       if (clip) canvas.clipRect(clip, scope.enums.ClipOp.Intersect, true);
       canvas.concat(matrix);
-      paint(canvas);
+      paintContent(canvas);
       canvas.restore();
     }
   };

@@ -1,4 +1,4 @@
-import { memoize } from '@/utils/memoize';
+import { memoizeFunction } from '@/utils/memoizeFunction';
 
 import { createPunctuationPiece, joinPieces, shrinkPiece, type FormulaPiece } from './formulaPiece';
 import { splitLatex, type LatexFormula } from './splitLatex';
@@ -19,7 +19,7 @@ function applyDisplayStyle(source: string): string {
   return source.trimStart().startsWith('\\begin') ? source : `\\displaystyle ${source}`;
 }
 
-const convertInlineFormula = memoize(
+const convertInlineFormula = memoizeFunction(
   (source: string) => loadMathJax().convertInlineLatex(applyDisplayStyle(source)),
   CACHED_FORMULA_COUNT,
 );

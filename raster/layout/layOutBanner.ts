@@ -15,7 +15,7 @@ function measureInkRows(scope: RenderScope, text: TypesetText): { top: number; b
   const canvas = surface.getCanvas();
   canvas.clear(scope.skia.Color('white'));
   for (let x = 0; x < text.paragraph.getLongestLine(); x += SAMPLE_SURFACE_WIDTH) {
-    paintAt(canvas, -x, 0, text.paint);
+    paintAt(canvas, -x, 0, text.paintContent);
   }
   const inkFlags = scope.readGrayPixels(surface).map((luma) => Number(luma < 224));
   return {
@@ -42,7 +42,7 @@ export async function layOutBanner(
     canvas.translate(width / 2, 0);
     canvas.rotate(90, 0, 0);
     canvas.scale(scale, scale);
-    paintAt(canvas, 0, -(top + bottom) / 2, text.paint);
+    paintAt(canvas, 0, -(top + bottom) / 2, text.paintContent);
   });
   const splitRows = Array.from({ length: line.length }, (_, index) =>
     text.paragraph.getRectsForRange(index, line.length).slice(0, 1),

@@ -59,7 +59,7 @@ export async function layOutImage(
   const width = Math.max(1, Math.floor(Math.min(contentWidth, maxWidth, maxHeight * aspectRatio)));
   const height = Math.max(1, Math.round(width / aspectRatio));
   const x = getAlignmentOffset(align, contentWidth - width);
-  const paint = await createPicturePainter(scope, block, { x, y: 0, width, height });
+  const paintPicture = await createPicturePainter(scope, block, { x, y: 0, width, height });
   const isDithered = block.binarizationMode === 'dither';
-  return createLayout(height, paint, isDithered ? (block.ditherStyle ?? 'floydSteinberg') : 'none');
+  return createLayout(height, paintPicture, isDithered ? (block.ditherStyle ?? 'floydSteinberg') : 'none');
 }

@@ -66,7 +66,7 @@ export async function layOutTable(
           );
           canvas.drawRect(outline, borderPaint);
         }
-        paintAt(canvas, x + padding, border + offset, text.paint);
+        paintAt(canvas, x + padding, border + offset, text.paintContent);
       });
     });
   }

@@ -18,7 +18,7 @@ export async function layOutText(
   const background = block.isInverted ? createFillPaint(scope, 'black') : null;
   const layout = createLayout(height, (canvas) => {
     if (background) canvas.drawRect(scope.skia.XYWHRect(0, 0, width, height), background);
-    paintAt(canvas, padding.x, padding.y, text.paint);
+    paintAt(canvas, padding.x, padding.y, text.paintContent);
   });
   const lineTops = text.paragraph.getLineMetrics().map(({ baseline, ascent }) => baseline - ascent);
   return { ...layout, splitRows: lineTops.slice(1).map((top) => padding.y + Math.round(top)) };

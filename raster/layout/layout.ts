@@ -9,7 +9,7 @@ export type Painter = (canvas: SkCanvas) => void;
 
 /** A range of rows that is either painted and binarized, or copied from finished bits. */
 export type Section = { top: number; height: number } & (
-  { paint: Painter; ditherStyle: DitherStyle } | { bitmap: MonoBitmap }
+  { paintContent: Painter; ditherStyle: DitherStyle } | { bitmap: MonoBitmap }
 );
 
 /** Measured content. Sections do not overlap, and all values are whole rows from its top. */
@@ -22,13 +22,13 @@ export interface Layout {
 
 export function createLayout(
   height: number,
-  paint: Painter,
+  paintContent: Painter,
   ditherStyle: DitherStyle = 'none',
 ): Layout {
   const rowCount = Math.ceil(height);
   return {
     height: rowCount,
-    sections: [{ top: 0, height: rowCount, paint, ditherStyle }],
+    sections: [{ top: 0, height: rowCount, paintContent, ditherStyle }],
     splitRows: [],
   };
 }
@@ -63,10 +63,10 @@ export function splitLayout({ height, splitRows }: Layout, maxRowCount: number):
   return ranges;
 }
 
-export function paintAt(canvas: SkCanvas, x: number, y: number, paint: Painter): void {
+export function paintAt(canvas: SkCanvas, x: number, y: number, paintContent: Painter): void {
   canvas.save();
   canvas.translate(x, y);
-  paint(canvas);
+  paintContent(canvas);
   canvas.restore();
 }
 

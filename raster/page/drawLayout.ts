@@ -1,7 +1,7 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
 import type { MonoBitmap } from '@/types/bitmap';
-import { memoize } from '@/utils/memoize';
+import { memoizeFunction } from '@/utils/memoizeFunction';
 import { STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';
 
 import { createBitmap, sliceBitmap } from '../bitmap';
@@ -27,7 +27,7 @@ export function drawPlacements(
   placements: Placement[],
 ): void {
   const { enums } = scope;
-  const getPaint = memoize((scale: number) => {
+  const getPaint = memoizeFunction((scale: number) => {
     const paint = createImagePaint(scope, inkImage, scale);
     paint.setBlendMode(enums.BlendMode.Lighten);
     return paint;

@@ -57,7 +57,7 @@ export async function encodeRecognitionPng(
   uri: string,
   settings: PageSettings,
 ): Promise<Uint8Array> {
-  const { analyze } = await loadPage(context, uri, settings.crop);
-  const page = await analyze(settings);
+  const { analyzeInk } = await loadPage(context, uri, settings.crop);
+  const page = await analyzeInk(settings);
   return runInRenderScope(context, (scope) => Promise.resolve(encodePage(scope, page)));
 }

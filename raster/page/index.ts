@@ -36,8 +36,8 @@ export async function detectRedInk(
 }
 
 async function drawPage(scope: RenderScope, { uri, settings }: PageRequest): Promise<PageStrip[]> {
-  const { analyze } = await loadPage(scope.parent, uri, settings.crop);
-  const page = await analyze(settings);
+  const { analyzeInk } = await loadPage(scope.parent, uri, settings.crop);
+  const page = await analyzeInk(settings);
   if (page.elements.length === 0) return [];
   const pageLayout = settings.layout === 'auto' ? selectLayout(page) : settings.layout;
   const strips: PageStrip[] = [];

@@ -135,15 +135,15 @@ describe('caching', () => {
   });
 
   it('keeps the analyses with and without red ink', async () => {
-    const { analyze } = await loadPage(
+    const { analyzeInk } = await loadPage(
       await rasterContextPromise,
       await drawUri(markedPage),
       FULL_CROP,
     );
-    const analysis = await analyze(DEFAULT_PAGE_SETTINGS);
+    const analysis = await analyzeInk(DEFAULT_PAGE_SETTINGS);
 
-    await analyze({ ...DEFAULT_PAGE_SETTINGS, removeRedInk: true });
+    await analyzeInk({ ...DEFAULT_PAGE_SETTINGS, removeRedInk: true });
 
-    expect((await analyze({ ...DEFAULT_PAGE_SETTINGS })) === analysis).toBe(true);
+    expect((await analyzeInk({ ...DEFAULT_PAGE_SETTINGS })) === analysis).toBe(true);
   });
 });

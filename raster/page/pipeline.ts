@@ -17,7 +17,7 @@ type InkSettings = Pick<PageSettings, 'removeRedInk' | 'removeBlueInk' | 'eraser
 /** A flattened crop, with the cached results of the steps that follow. */
 export interface LoadedPage {
   penGains: PenGains;
-  analyze: (settings: InkSettings) => Promise<PageAnalysis>;
+  analyzeInk: (settings: InkSettings) => Promise<PageAnalysis>;
 }
 
 /** Renders share these results, so each step has its own scope, which no render can abort. */
@@ -39,7 +39,7 @@ async function createLoadedPage(
   );
   return {
     penGains,
-    analyze: ({ removeRedInk, removeBlueInk, eraserStrokes }) =>
+    analyzeInk: ({ removeRedInk, removeBlueInk, eraserStrokes }) =>
       getAnalysis({
         gains: { red: removeRedInk ? penGains.red : 0, blue: removeBlueInk ? penGains.blue : 0 },
         eraserStrokes,

@@ -87,7 +87,7 @@ export async function createTextShapePainter(
   const top = getTextBox(shape).height / 2 + CENTER_HEIGHT_EM * shape.size - middleBaseline;
   const paintCentered: Painter = (canvas) => {
     if (isSideways) canvas.rotate(90, 0, 0);
-    paintAt(canvas, 0, Math.round(top), text.paint);
+    paintAt(canvas, 0, Math.round(top), text.paintContent);
   };
   return (canvas) =>
     paintAt(canvas, Math.round(isSideways ? x + width : x), Math.round(y), paintCentered);

@@ -1,7 +1,7 @@
 import type { SkParagraphBuilder, SkTypeface } from '@shopify/react-native-skia';
 
 import type { Alignment, PrintFont } from '@/types/styledText';
-import { memoize } from '@/utils/memoize';
+import { memoizeFunction } from '@/utils/memoizeFunction';
 
 import type { SkiaApi, SkiaEnums } from '../rasterContext';
 
@@ -34,7 +34,7 @@ export function createFontLibrary(
   const provider = skia.TypefaceFontProvider.Make();
   const textAligns = { left: TextAlign.Left, center: TextAlign.Center, right: TextAlign.Right };
 
-  const loadTypeface = memoize(async (family: FontFamily): Promise<SkTypeface> => {
+  const loadTypeface = memoizeFunction(async (family: FontFamily): Promise<SkTypeface> => {
     const data = skia.Data.fromBytes(await readFontBytes(family));
     const typeface = skia.Typeface.MakeFreeTypeFaceFromData(data);
     if (!typeface) throw new Error(`Cannot decode the font of family ${family}`);
@@ -43,7 +43,7 @@ export function createFontLibrary(
   });
 
   // A builder owns a font collection and cannot be disposed on a phone, so each is reused.
-  const getBuilder = memoize((align: Alignment) =>
+  const getBuilder = memoizeFunction((align: Alignment) =>
     skia.ParagraphBuilder.Make({ textAlign: textAligns[align] }, provider),
   );
 

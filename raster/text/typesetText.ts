@@ -17,7 +17,7 @@ const FORMULA_PADDING = 3;
 export interface TypesetText {
   paragraph: SkParagraph;
   height: number;
-  paint: Painter;
+  paintContent: Painter;
 }
 
 /** Wraps text and its formulas to `width` dots. `inkPaint` replaces the colour of literal text. */
@@ -59,15 +59,15 @@ export async function typesetText(
   const placedFormulas = formulas.map(({ piece, style, ascent }, index) => ({
     x: Math.round(placeholders[index].rect.x),
     y: Math.round(placeholders[index].rect.y) + ascent,
-    paint: createFormulaPainter(scope, piece, style),
+    paintContent: createFormulaPainter(scope, piece, style),
   }));
 
   return {
     paragraph,
     height: Math.ceil(paragraph.getHeight()),
-    paint(canvas) {
+    paintContent(canvas) {
       paragraph.paint(canvas, 0, 0);
-      for (const { x, y, paint } of placedFormulas) paintAt(canvas, x, y, paint);
+      for (const { x, y, paintContent } of placedFormulas) paintAt(canvas, x, y, paintContent);
     },
   };
 }

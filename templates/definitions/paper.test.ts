@@ -1,5 +1,4 @@
-import { isDotBlack } from '@/raster/bitmap';
-import { getInkBounds } from '@/test/bitmapInspection';
+import { getInkBounds, isDotBlack } from '@/test/bitmapInspection';
 import { renderBlocks } from '@/test/renderBlocks';
 import { buildStripBlocks } from '@/test/templateFixture';
 import { DOTS_PER_MM, STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';

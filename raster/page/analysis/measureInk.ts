@@ -1,4 +1,4 @@
-import { clamp } from '@/utils/clamp';
+import { clampNumber } from '@/utils/clampNumber';
 
 import { getHeight, getWidth } from '../bounds';
 import type { GrayImage } from '../../grayImage';
@@ -77,7 +77,7 @@ export function measureInk(ink: GrayImage, { isDigital, noiseRatio }: PageTraits
     component.peakDarkness > MAX_NOISE_PEAK * 255 * noiseRatio;
   const glyphHeight = measureGlyphHeight(candidates.filter(isAboveNoise), ink);
   const isNoise = (component: Component) =>
-    component.pixelCount < clamp((glyphHeight / 12) ** 2, 3, 12) ||
+    component.pixelCount < clampNumber((glyphHeight / 12) ** 2, 3, 12) ||
     (!isAboveNoise(component) &&
       Math.max(getWidth(component), getHeight(component)) < Math.max(12, 0.4 * glyphHeight));
   const components = candidates.filter((component) => isDigital || !isNoise(component));

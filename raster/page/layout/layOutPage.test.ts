@@ -1,5 +1,4 @@
-import { isRowBlank } from '@/raster/bitmap';
-import { getInkBounds } from '@/test/bitmapInspection';
+import { getInkBounds, isRowBlank } from '@/test/bitmapInspection';
 import { createTextLines, type PageFixture } from '@/test/pageFixtures';
 import { analyzeFixture, renderFixture } from '@/test/pageInspection';
 import { STRIP_MARGIN_DOTS, STRIP_WIDTH_DOTS } from '@/utils/stripGeometry';

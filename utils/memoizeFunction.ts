@@ -2,7 +2,7 @@
  * Caches `compute` by its argument, keeping the `maxEntryCount` most recently used results.
  * A promise that rejects is evicted, so that the next call retries.
  */
-export function memoize<Key, Value>(
+export function memoizeFunction<Key, Value>(
   compute: (key: Key) => Value,
   maxEntryCount = Infinity,
 ): (key: Key) => Value {
