@@ -18,11 +18,20 @@ export default function MaterialsRoute() {
 
   return (
     <Screen title={t('materials.title')} isScrollable={false}>
-      <ScrollView contentContainerStyle={[layout.screenContent, layout.floatingActionInset]} keyboardShouldPersistTaps="handled">
-        <MaterialBrowser kind={kind} onChangeKind={(value) => router.setParams({ kind: value })} onSelect={setSelectedContent} />
+      <ScrollView
+        contentContainerStyle={[layout.screenContent, layout.floatingActionInset]}
+        keyboardShouldPersistTaps="handled"
+      >
+        <MaterialBrowser
+          kind={kind}
+          onChangeKind={(value) => router.setParams({ kind: value })}
+          onSelect={setSelectedContent}
+        />
       </ScrollView>
       <AddMaterialButton kind={kind} />
-      {selectedContent && <MaterialSheet content={selectedContent} onClose={() => setSelectedContent(null)} />}
+      {selectedContent && (
+        <MaterialSheet content={selectedContent} onClose={() => setSelectedContent(null)} />
+      )}
     </Screen>
   );
 }

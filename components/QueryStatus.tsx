@@ -14,7 +14,12 @@ export default function QueryStatus({ query }: QueryStatusProps) {
   const { t } = useTranslation();
   if (query.error === undefined) return <LoadingState />;
   return (
-    <EmptyState icon="alert-circle-outline" tone="coral" title={t('common.crash.title')} message={getErrorMessage(query.error)}>
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="coral"
+      title={t('common.crash.title')}
+      message={getErrorMessage(query.error)}
+    >
       <Button label={t('common.retry')} onPress={query.reloadValue} />
     </EmptyState>
   );

@@ -43,8 +43,14 @@ test('ranks subjects and reasons by their question counts', async () => {
 
   expect(await getMistakeAnalysis(database, TODAY)).toMatchObject({
     masteredCount: 1,
-    subjectCounts: [{ category: 'physics', questionCount: 2 }, { category: 'math', questionCount: 1 }],
-    reasonCounts: [{ category: 'concept', questionCount: 2 }, { category: 'careless', questionCount: 1 }],
+    subjectCounts: [
+      { category: 'physics', questionCount: 2 },
+      { category: 'math', questionCount: 1 },
+    ],
+    reasonCounts: [
+      { category: 'concept', questionCount: 2 },
+      { category: 'careless', questionCount: 1 },
+    ],
   });
 });
 

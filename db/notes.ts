@@ -5,7 +5,9 @@ import { notes, type Note } from './schema';
 
 /** Returns every note, most recently edited first. */
 export function listNotes(database: AppDatabase): Promise<Note[]> {
-  return database.runTransaction((transaction) => transaction.select().from(notes).orderBy(desc(notes.updatedAt)));
+  return database.runTransaction((transaction) =>
+    transaction.select().from(notes).orderBy(desc(notes.updatedAt)),
+  );
 }
 
 export async function upsertNote(database: AppDatabase, note: Note): Promise<void> {

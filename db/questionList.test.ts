@@ -27,11 +27,15 @@ test.each<[string, Partial<QuestionFilter>, string[]]>([
     { text: '增长 20%', tags: ['分式方程'], nextReviewAt: '2027-01-09' },
   ]);
 
-  expect(await listQuestionIds(database, { ...EMPTY_QUESTION_FILTER, ...changes }, TODAY)).toEqual(expectedIds);
+  expect(await listQuestionIds(database, { ...EMPTY_QUESTION_FILTER, ...changes }, TODAY)).toEqual(
+    expectedIds,
+  );
 });
 
 test('pages neither skip nor repeat questions that share a timestamp', async () => {
-  const database = await createTestNotebook(Array.from({ length: QUESTION_PAGE_SIZE + 2 }, () => ({ createdAt: 0 })));
+  const database = await createTestNotebook(
+    Array.from({ length: QUESTION_PAGE_SIZE + 2 }, () => ({ createdAt: 0 })),
+  );
 
   const secondPage = await listQuestionPage(database, EMPTY_QUESTION_FILTER, TODAY, 1);
 

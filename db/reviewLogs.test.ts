@@ -17,8 +17,12 @@ test('a review reschedules its question and is logged', async () => {
 
   await insertReview(database, 'q0', 'remembered', NOW);
 
-  expect(await getQuestions(database, ['q0'])).toMatchObject([{ mastery: 1, nextReviewAt: '2027-01-09' }]);
-  expect(await listReviews(database, 'q0')).toMatchObject([{ result: 'remembered', reviewedAt: NOW }]);
+  expect(await getQuestions(database, ['q0'])).toMatchObject([
+    { mastery: 1, nextReviewAt: '2027-01-09' },
+  ]);
+  expect(await listReviews(database, 'q0')).toMatchObject([
+    { result: 'remembered', reviewedAt: NOW },
+  ]);
 });
 
 test('the log is rolled back when the mastery cannot be written', async () => {
@@ -33,7 +37,9 @@ test('the log is rolled back when the mastery cannot be written', async () => {
 test('two concurrent submissions count as one review', async () => {
   const database = await createTestNotebook([{}]);
 
-  await Promise.all([NOW, NOW + 1].map((timestamp) => insertReview(database, 'q0', 'remembered', timestamp)));
+  await Promise.all(
+    [NOW, NOW + 1].map((timestamp) => insertReview(database, 'q0', 'remembered', timestamp)),
+  );
 
   expect(await listReviews(database, 'q0')).toHaveLength(1);
 });
@@ -52,12 +58,19 @@ test('deleting a review restores the previous schedule', async () => {
 
 test('after a time zone change a question becomes due at the new local midnight', async () => {
   const database = await createTestNotebook([{}]);
-  const getSummaryAt = (instant: string) => getReviewSummary(database, formatLocalDate(Date.parse(instant)));
+  const getSummaryAt = (instant: string) =>
+    getReviewSummary(database, formatLocalDate(Date.parse(instant)));
   setTimeZone('Asia/Shanghai');
   await insertReview(database, 'q0', 'remembered', Date.parse('2027-01-08T07:00+08:00'));
 
   setTimeZone('America/Los_Angeles');
 
-  expect(await getSummaryAt('2027-01-08T23:59-08:00')).toMatchObject({ dueCount: 0, reviewedCount: 1 });
-  expect(await getSummaryAt('2027-01-09T00:00-08:00')).toMatchObject({ dueCount: 1, reviewedCount: 0 });
+  expect(await getSummaryAt('2027-01-08T23:59-08:00')).toMatchObject({
+    dueCount: 0,
+    reviewedCount: 1,
+  });
+  expect(await getSummaryAt('2027-01-09T00:00-08:00')).toMatchObject({
+    dueCount: 1,
+    reviewedCount: 0,
+  });
 });

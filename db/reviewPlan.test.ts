@@ -18,7 +18,13 @@ test('lists the questions that are due on or before today, oldest first', async 
 });
 
 test('counts the questions of each of the next seven days', async () => {
-  const database = await createScheduledNotebook([TODAY, '2027-01-03', '2027-01-03', '2027-01-09', '2027-01-10']);
+  const database = await createScheduledNotebook([
+    TODAY,
+    '2027-01-03',
+    '2027-01-03',
+    '2027-01-09',
+    '2027-01-10',
+  ]);
 
   const { upcomingDays } = await getReviewPlan(database, TODAY);
 
@@ -32,7 +38,8 @@ test.each([
   ['is zero after a missed yesterday', ['2026-12-30', '2026-12-31'], 0],
 ])('the streak %s', async (_, reviewDates, streakDayCount) => {
   const database = await createTestNotebook([{}]);
-  for (const date of reviewDates) await insertReview(database, 'q0', 'forgot', getNoonTimestamp(date));
+  for (const date of reviewDates)
+    await insertReview(database, 'q0', 'forgot', getNoonTimestamp(date));
 
   expect(await getReviewPlan(database, TODAY)).toMatchObject({ streakDayCount });
 });

@@ -5,7 +5,10 @@ import { deleteQuestions, getQuestions, hasBankQuestion, listTags } from './wron
 test('returns the existing questions in the order of their ids', async () => {
   const database = await createTestNotebook([{}, {}]);
 
-  expect(await getQuestions(database, ['q1', 'missing', 'q0'])).toMatchObject([{ id: 'q1' }, { id: 'q0' }]);
+  expect(await getQuestions(database, ['q1', 'missing', 'q0'])).toMatchObject([
+    { id: 'q1' },
+    { id: 'q0' },
+  ]);
 });
 
 test('lists the most used tag first', async () => {
@@ -24,7 +27,10 @@ test('reports whether a bank question is saved', async () => {
 test("deletes a selection that exceeds SQLite's parameter limit", async () => {
   const database = await createTestNotebook([{}]);
 
-  await deleteQuestions(database, Array.from({ length: 40_000 }, (_, index) => `q${index}`));
+  await deleteQuestions(
+    database,
+    Array.from({ length: 40_000 }, (_, index) => `q${index}`),
+  );
 
   expect(await getQuestions(database, ['q0'])).toEqual([]);
 });

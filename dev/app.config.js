@@ -1,11 +1,4 @@
-const {
-  name,
-  slug,
-  scheme,
-  version,
-  platforms,
-  orientation,
-} = require('../app.config');
+const { name, slug, scheme, version, platforms, orientation } = require('../app.config');
 
 /**
  * The project that `npm run dev` serves. Native builds use the configuration at the repository root.

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { QuestionMatch } from '@/api/bankApi';
 import { getQuestions } from '@/db/wrongQuestions';
 import { buildMistakeStrip } from '@/stripBuilders/buildMistakeStrip';
-import { createMatchEntry, createQuestionEntry, type MistakeEntry } from '@/stripBuilders/mistakeEntries';
+import {
+  createMatchEntry,
+  createQuestionEntry,
+  type MistakeEntry,
+} from '@/stripBuilders/mistakeEntries';
 import type { MistakePrintOptions } from '@/types/mistake';
 import type { PrintRequest } from '@/types/strip';
 import { AppError } from '@/utils/errors';
@@ -44,14 +48,18 @@ export function usePrintQuestions() {
   }
 
   async function loadMatchEntry(match: QuestionMatch): Promise<MistakeEntry> {
-    const figureUri = match.imageUrl && (await fileStore.writeTemporaryFile(await bankApi.downloadFile(match.imageUrl), 'png'));
+    const figureUri =
+      match.imageUrl &&
+      (await fileStore.writeTemporaryFile(await bankApi.downloadFile(match.imageUrl), 'png'));
     return createMatchEntry(match, figureUri, Date.now());
   }
 
   /** Previews bank questions for practice, without saving them. */
   async function previewMatches(matches: QuestionMatch[]): Promise<void> {
     const entries = await Promise.all(matches.map(loadMatchEntry));
-    openPreview(buildRequest(entries, t('mistakes.search.practiceTitle', { count: entries.length })));
+    openPreview(
+      buildRequest(entries, t('mistakes.search.practiceTitle', { count: entries.length })),
+    );
   }
 
   return { options, updateOptions, loadRequest, previewQuestions, previewMatches };

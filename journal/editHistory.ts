@@ -19,9 +19,15 @@ export function createHistory<State>(present: State): EditHistory<State> {
 }
 
 /** Records `state`. Typing in one field without a pause is a single undo step. */
-export function recordEdit<State>({ past, present, lastEdit }: EditHistory<State>, state: State, edit: Edit): EditHistory<State> {
+export function recordEdit<State>(
+  { past, present, lastEdit }: EditHistory<State>,
+  state: State,
+  edit: Edit,
+): EditHistory<State> {
   const continuesTyping =
-    edit.fieldId !== undefined && edit.fieldId === lastEdit?.fieldId && edit.timestamp - lastEdit.timestamp < TYPING_PAUSE_MS;
+    edit.fieldId !== undefined &&
+    edit.fieldId === lastEdit?.fieldId &&
+    edit.timestamp - lastEdit.timestamp < TYPING_PAUSE_MS;
   return {
     past: continuesTyping ? past : [...past, present].slice(-MAX_UNDO_STEP_COUNT),
     present: state,

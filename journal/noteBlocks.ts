@@ -28,11 +28,22 @@ export function createMaterialBlocks(content: MaterialContent): NoteBlock[] {
   const commonFields = { id: nanoid(), align: 'center' } as const;
   switch (content.kind) {
     case 'image':
-      return [{ ...commonFields, type: 'image', path: content.path, aspectRatio: content.aspectRatio, size: CONTENT_WIDTH_DOTS }];
+      return [
+        {
+          ...commonFields,
+          type: 'image',
+          path: content.path,
+          aspectRatio: content.aspectRatio,
+          size: CONTENT_WIDTH_DOTS,
+        },
+      ];
     case 'emoji':
       return [{ ...commonFields, type: 'sticker', emoji: content.text, size: 96 }];
     case 'poem':
-      return getPoemSections(content).map((section) => ({ ...createTextBlock(section.font), ...section }));
+      return getPoemSections(content).map((section) => ({
+        ...createTextBlock(section.font),
+        ...section,
+      }));
   }
 }
 
@@ -49,12 +60,24 @@ export function listImagePaths(note: Note): string[] {
 }
 
 /** Inserts `newBlocks` after the block `anchorId`, or at the end if there is no such block. */
-export function insertBlocks(blocks: NoteBlock[], anchorId: string | null, newBlocks: NoteBlock[]): NoteBlock[] {
+export function insertBlocks(
+  blocks: NoteBlock[],
+  anchorId: string | null,
+  newBlocks: NoteBlock[],
+): NoteBlock[] {
   if (!blocks.some((block) => block.id === anchorId)) return [...blocks, ...newBlocks];
   return blocks.flatMap((block) => (block.id === anchorId ? [block, ...newBlocks] : block));
 }
 
-export function moveBlock(blocks: NoteBlock[], sourceIndex: number, targetIndex: number): NoteBlock[] {
+export function moveBlock(
+  blocks: NoteBlock[],
+  sourceIndex: number,
+  targetIndex: number,
+): NoteBlock[] {
   const otherBlocks = blocks.filter((_, index) => index !== sourceIndex);
-  return [...otherBlocks.slice(0, targetIndex), blocks[sourceIndex], ...otherBlocks.slice(targetIndex)];
+  return [
+    ...otherBlocks.slice(0, targetIndex),
+    blocks[sourceIndex],
+    ...otherBlocks.slice(targetIndex),
+  ];
 }

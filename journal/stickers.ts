@@ -2,7 +2,16 @@
 const EMOJI_PATTERN =
   /\p{Regional_Indicator}{2}|[\d#*]\ufe0f?\u20e3|\p{Extended_Pictographic}(?:\ufe0f|\p{Emoji_Modifier}|\u200d\p{Extended_Pictographic})*/gu;
 
-export const STICKER_CATEGORIES = ['faces', 'animals', 'nature', 'food', 'school', 'party', 'hobbies', 'travel'] as const;
+export const STICKER_CATEGORIES = [
+  'faces',
+  'animals',
+  'nature',
+  'food',
+  'school',
+  'party',
+  'hobbies',
+  'travel',
+] as const;
 export type StickerCategory = (typeof STICKER_CATEGORIES)[number];
 
 const BUILT_IN_STICKERS: Record<StickerCategory, string> = {

@@ -15,7 +15,10 @@ interface MaterialsState {
   items: Material[];
 }
 
-export function findMaterial(materials: Material[], content: MaterialContent): Material | undefined {
+export function findMaterial(
+  materials: Material[],
+  content: MaterialContent,
+): Material | undefined {
   return materials.find((material) => shallowEqual(material.content, content));
 }
 

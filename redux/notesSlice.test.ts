@@ -12,7 +12,9 @@ import { closeNote, removeNote, saveNote } from './notesSlice';
 async function createAppWithNote() {
   const { store, services } = await createTestApp();
   const uri = await services.fileStore.writeTemporaryFile(new Uint8Array(1), 'png');
-  const material = await store.dispatch(saveImageMaterial({ uri, width: 4, height: 3, extension: 'png' })).unwrap();
+  const material = await store
+    .dispatch(saveImageMaterial({ uri, width: 4, height: 3, extension: 'png' }))
+    .unwrap();
   const materialPaths = services.fileStore.listPaths();
   const blocks = await copyMaterialIntoNote(services.fileStore, material.content);
   const note = { ...createNote('note'), title: 'Trip', blocks };
@@ -34,7 +36,10 @@ test('a failed save keeps the edit and marks the note as unsaved', async () => {
 
   await store.dispatch(saveNote({ ...note, title: 'Hike' }));
 
-  expect(store.getState().notes).toMatchObject({ items: [{ title: 'Hike' }], unsavedIds: ['note'] });
+  expect(store.getState().notes).toMatchObject({
+    items: [{ title: 'Hike' }],
+    unsavedIds: ['note'],
+  });
 });
 
 test('a successful retry clears the unsaved mark', async () => {

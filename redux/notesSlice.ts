@@ -16,7 +16,9 @@ interface NotesState {
 
 export const loadNotes = createAppThunk('notes/load', (_, { extra }) => listNotes(extra.database));
 
-export const saveNote = createAppThunk('notes/save', (note: Note, { extra }) => upsertNote(extra.database, note));
+export const saveNote = createAppThunk('notes/save', (note: Note, { extra }) =>
+  upsertNote(extra.database, note),
+);
 
 export const removeNote = createAppThunk('notes/remove', async (note: Note, { extra }) => {
   await deleteNote(extra.database, note.id);
@@ -26,14 +28,20 @@ export const removeNote = createAppThunk('notes/remove', async (note: Note, { ex
 /** Ends an edit: deletes a blank note, and the images that only `discardedVersions` refer to. */
 export const closeNote = createAppThunk(
   'notes/close',
-  async ({ note, discardedVersions }: { note: Note; discardedVersions: Note[] }, { dispatch, extra }): Promise<void> => {
+  async (
+    { note, discardedVersions }: { note: Note; discardedVersions: Note[] },
+    { dispatch, extra },
+  ): Promise<void> => {
     // If this write fails, the stored version may still refer to any of the images.
     if (isBlankNote(note)) await dispatch(removeNote(note)).unwrap();
     else await dispatch(saveNote(note)).unwrap();
 
     const usedPaths = listImagePaths(note);
     const discardedPaths = [...new Set(discardedVersions.flatMap(listImagePaths))];
-    await deleteFiles(extra.fileStore, discardedPaths.filter((path) => !usedPaths.includes(path)));
+    await deleteFiles(
+      extra.fileStore,
+      discardedPaths.filter((path) => !usedPaths.includes(path)),
+    );
   },
 );
 
@@ -51,7 +59,9 @@ const notesSlice = createSlice({
       })
       .addCase(saveNote.pending, (state, { meta: { arg: note } }) => {
         const otherNotes = state.items.filter(({ id }) => id !== note.id);
-        state.items = [note, ...otherNotes].sort((first, second) => second.updatedAt - first.updatedAt);
+        state.items = [note, ...otherNotes].sort(
+          (first, second) => second.updatedAt - first.updatedAt,
+        );
       })
       .addCase(saveNote.fulfilled, (state, { meta: { arg: note } }) => {
         state.unsavedIds = state.unsavedIds.filter((id) => id !== note.id);

@@ -14,7 +14,11 @@ async function createAppWithReminder() {
 test('enabling the reminder schedules it at the chosen time', async () => {
   const { reminders } = await createAppWithReminder();
 
-  expect(reminders.scheduledReminder).toMatchObject({ hour: 7, minute: 5, title: 'Time to review' });
+  expect(reminders.scheduledReminder).toMatchObject({
+    hour: 7,
+    minute: 5,
+    title: 'Time to review',
+  });
 });
 
 test('changing the language translates the scheduled reminder', async () => {

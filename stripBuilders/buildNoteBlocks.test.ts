@@ -32,7 +32,10 @@ test('splits a long paragraph between words', () => {
 });
 
 test('splitting keeps every character whole and in order', () => {
-  const textArbitrary = fc.string({ unit: fc.constantFrom('字', '🐱', 'a'.repeat(90), ' ', '\n'), size: 'medium' });
+  const textArbitrary = fc.string({
+    unit: fc.constantFrom('字', '🐱', 'a'.repeat(90), ' ', '\n'),
+    size: 'medium',
+  });
   const listCharacters = (text: string) => text.match(/\S/gu) ?? [];
 
   fc.assert(

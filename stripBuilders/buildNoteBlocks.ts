@@ -19,7 +19,9 @@ export function splitForCapture(text: string, size: number): string[] {
   const maxLength = charactersPerLine * maxLineCount;
   const paragraphPattern = new RegExp(`.{1,${maxLength}}(?: |$)|.{1,${maxLength}}`, 'gu');
   // A no-break space keeps the height of an empty line at either end of a part.
-  const paragraphs = text.split(/\r?\n/).flatMap((line) => line.match(paragraphPattern) ?? '\u00a0');
+  const paragraphs = text
+    .split(/\r?\n/)
+    .flatMap((line) => line.match(paragraphPattern) ?? '\u00a0');
 
   const parts: string[][] = [];
   let remainingLineCount = 0;
@@ -47,14 +49,25 @@ function convertBlock(block: NoteBlock, getUri: (path: string) => string): Captu
     case 'sticker':
       return [{ type: 'view', node: { ...style, text: block.emoji } }];
     case 'image':
-      return [{ type: 'image', binarizationMode: 'dither', uri: getUri(block.path), maxWidth: size, align }];
+      return [
+        {
+          type: 'image',
+          binarizationMode: 'dither',
+          uri: getUri(block.path),
+          maxWidth: size,
+          align,
+        },
+      ];
   }
 }
 
 function buildTitleBlocks({ title, font }: Note): CapturableBlock[] {
   if (title.trim() === '') return [];
   return [
-    { type: 'view', node: { type: 'text', text: title.trim(), font, size: NOTE_TITLE_SIZE, isBold: true } },
+    {
+      type: 'view',
+      node: { type: 'text', text: title.trim(), font, size: NOTE_TITLE_SIZE, isBold: true },
+    },
     { type: 'spacer', height: 4 },
     { type: 'rule', style: 'solid' },
   ];
@@ -62,7 +75,9 @@ function buildTitleBlocks({ title, font }: Note): CapturableBlock[] {
 
 /** Returns the views and pictures of a note, for `useCapturedDocument`. */
 export function buildNoteBlocks(note: Note, getUri: (path: string) => string): CapturableBlock[] {
-  const contentSections = note.blocks.filter((block) => !isBlankBlock(block)).map((block) => convertBlock(block, getUri));
+  const contentSections = note.blocks
+    .filter((block) => !isBlankBlock(block))
+    .map((block) => convertBlock(block, getUri));
   return [buildTitleBlocks(note), ...contentSections]
     .filter((section) => section.length > 0)
     .flatMap((section, index) => (index === 0 ? section : [BLOCK_GAP, ...section]));

@@ -12,12 +12,21 @@ test.each([
   [3, 4, '2027-01-08'],
   [4, 5, '2027-01-16'],
   [5, 5, '2027-01-31'],
-])('remembered at mastery %i gives mastery %i, due %s', (previousMastery, mastery, nextReviewAt) => {
-  expect(scheduleReview(previousMastery, 'remembered', '2027-01-01')).toEqual({ mastery, nextReviewAt });
-});
+])(
+  'remembered at mastery %i gives mastery %i, due %s',
+  (previousMastery, mastery, nextReviewAt) => {
+    expect(scheduleReview(previousMastery, 'remembered', '2027-01-01')).toEqual({
+      mastery,
+      nextReviewAt,
+    });
+  },
+);
 
 test('forgot resets the mastery and is due the next day', () => {
-  expect(scheduleReview(5, 'forgot', '2027-12-31')).toEqual({ mastery: 0, nextReviewAt: '2028-01-01' });
+  expect(scheduleReview(5, 'forgot', '2027-12-31')).toEqual({
+    mastery: 0,
+    nextReviewAt: '2028-01-01',
+  });
 });
 
 test.each([
@@ -25,11 +34,19 @@ test.each([
   ['at midnight', 'Asia/Shanghai', '2027-01-09T00:00:00+08:00', '2027-01-10'],
   ['before a 23-hour day', 'America/New_York', '2027-03-13T23:30:00-05:00', '2027-03-14'],
   ['early on a 25-hour day', 'America/New_York', '2027-11-07T00:30:00-04:00', '2027-11-08'],
-  ['before a day that skips midnight', 'America/Sao_Paulo', '2018-11-03T23:30:00-03:00', '2018-11-04'],
-])('a review %s is next due on the following calendar date', (_, timeZone, instant, expectedDate) => {
-  setTimeZone(timeZone);
+  [
+    'before a day that skips midnight',
+    'America/Sao_Paulo',
+    '2018-11-03T23:30:00-03:00',
+    '2018-11-04',
+  ],
+])(
+  'a review %s is next due on the following calendar date',
+  (_, timeZone, instant, expectedDate) => {
+    setTimeZone(timeZone);
 
-  const today = formatLocalDate(Date.parse(instant));
+    const today = formatLocalDate(Date.parse(instant));
 
-  expect(scheduleReview(0, 'remembered', today).nextReviewAt).toBe(expectedDate);
-});
+    expect(scheduleReview(0, 'remembered', today).nextReviewAt).toBe(expectedDate);
+  },
+);

@@ -1,7 +1,14 @@
 import { applySuggestion, parseTags, suggestTags } from './tags';
 
 test('splits tags at Latin and Chinese separators, but not at spaces', () => {
-  expect(parseTags('past tense, 分式，期中、函数；a;b')).toEqual(['past tense', '分式', '期中', '函数', 'a', 'b']);
+  expect(parseTags('past tense, 分式，期中、函数；a;b')).toEqual([
+    'past tense',
+    '分式',
+    '期中',
+    '函数',
+    'a',
+    'b',
+  ]);
 });
 
 test('drops empty and repeated tags', () => {
@@ -9,7 +16,10 @@ test('drops empty and repeated tags', () => {
 });
 
 test('suggests completions first, and no tag that is already present', () => {
-  expect(suggestTags('Midterm, fr', ['Midterm', 'Units', 'Fractions'])).toEqual(['Fractions', 'Units']);
+  expect(suggestTags('Midterm, fr', ['Midterm', 'Units', 'Fractions'])).toEqual([
+    'Fractions',
+    'Units',
+  ]);
 });
 
 test('a suggestion replaces the unfinished tag that it completes', () => {

@@ -93,7 +93,9 @@ export function createKeyField<Option extends OptionName>(
 
 export function createNumberField(options: NumberOptions) {
   const parseValue = (value: string) =>
-    /^\d+$/.test(value) ? clampNumber(Number(value), options.min, options.max) : options.defaultValue;
+    /^\d+$/.test(value)
+      ? clampNumber(Number(value), options.min, options.max)
+      : options.defaultValue;
   return { type: 'number' as const, ...options, parseValue };
 }
 

@@ -34,5 +34,7 @@ export function getHeadlineSize(text: string, width: number, maxSize: number): n
   const oneLineSize = width / estimateTextWidth(text);
   const wrappedSize = clampNumber(oneLineSize * TWO_LINE_GAIN, MIN_HEADLINE_SIZE, 36);
   const size = oneLineSize >= MIN_HEADLINE_SIZE ? oneLineSize : wrappedSize;
-  return Math.floor(clampNumber(Math.min(size, width / estimateWordWidth(text)), MIN_TEXT_SIZE, maxSize));
+  return Math.floor(
+    clampNumber(Math.min(size, width / estimateWordWidth(text)), MIN_TEXT_SIZE, maxSize),
+  );
 }

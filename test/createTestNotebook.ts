@@ -6,10 +6,15 @@ import { createSampleQuestion } from '@/dev/samples/createSampleQuestion';
 import { createTestDatabase } from './createTestDatabase';
 
 /** Creates a database of `questions`, oldest first, with the ids `q0`, `q1`… unless they have one. */
-export async function createTestNotebook(questions: Partial<WrongQuestion>[]): Promise<AppDatabase> {
+export async function createTestNotebook(
+  questions: Partial<WrongQuestion>[],
+): Promise<AppDatabase> {
   const database = await createTestDatabase();
   for (const [index, fields] of questions.entries()) {
-    await insertQuestion(database, createSampleQuestion({ id: `q${index}`, createdAt: index, ...fields }));
+    await insertQuestion(
+      database,
+      createSampleQuestion({ id: `q${index}`, createdAt: index, ...fields }),
+    );
   }
   return database;
 }

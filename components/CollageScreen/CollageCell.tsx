@@ -71,7 +71,10 @@ export default function CollageCell({
   const pinchGesture = Gesture.Pinch()
     .onStart(handleGestureStart)
     .onChange(({ scaleChange }) =>
-      framing.set({ ...framing.get(), zoom: clampNumber(framing.get().zoom * scaleChange, 1, MAX_ZOOM) }),
+      framing.set({
+        ...framing.get(),
+        zoom: clampNumber(framing.get().zoom * scaleChange, 1, MAX_ZOOM),
+      }),
     )
     .onEnd(handleGestureEnd);
   const tapGesture = Gesture.Tap().onStart(() => scheduleOnRN(onPress));

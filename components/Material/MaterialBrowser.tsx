@@ -23,12 +23,29 @@ export default function MaterialBrowser({ kind, onChangeKind, onSelect }: Materi
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const query = useAsyncValue(useCallback(() => dispatch(loadMaterials()).unwrap(), [dispatch]));
-  const contents = useAppSelector((state) => state.materials.items).map((material) => material.content);
+  const contents = useAppSelector((state) => state.materials.items).map(
+    (material) => material.content,
+  );
 
   const sections = {
-    image: <ImageMaterials savedImages={contents.filter((content) => content.kind === 'image')} onSelect={onSelect} />,
-    emoji: <StickerMaterials savedStickers={contents.filter((content) => content.kind === 'emoji')} onSelect={onSelect} />,
-    poem: <PoemMaterials savedPoems={contents.filter((content) => content.kind === 'poem')} onSelect={onSelect} />,
+    image: (
+      <ImageMaterials
+        savedImages={contents.filter((content) => content.kind === 'image')}
+        onSelect={onSelect}
+      />
+    ),
+    emoji: (
+      <StickerMaterials
+        savedStickers={contents.filter((content) => content.kind === 'emoji')}
+        onSelect={onSelect}
+      />
+    ),
+    poem: (
+      <PoemMaterials
+        savedPoems={contents.filter((content) => content.kind === 'poem')}
+        onSelect={onSelect}
+      />
+    ),
   };
 
   return (

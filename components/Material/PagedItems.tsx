@@ -18,7 +18,12 @@ export default function PagedItems<Item>({ items, renderItems }: PagedItemsProps
     <>
       {renderItems(items.slice(0, visibleCount))}
       {items.length > visibleCount && (
-        <Button label={t('materials.showMore')} variant="secondary" isCompact onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+        <Button
+          label={t('materials.showMore')}
+          variant="secondary"
+          isCompact
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
       )}
     </>
   );

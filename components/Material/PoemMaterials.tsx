@@ -45,7 +45,9 @@ export default function PoemMaterials({ savedPoems, onSelect }: PoemMaterialsPro
         </>
       )}
       <SectionHeader title={t('materials.poems.classics')} />
-      {classicPoems.length === 0 && <Notice icon="text-search" tone="blue" message={t('materials.poems.noMatch')} />}
+      {classicPoems.length === 0 && (
+        <Notice icon="text-search" tone="blue" message={t('materials.poems.noMatch')} />
+      )}
       <PagedItems key={query} items={classicPoems} renderItems={renderPoems} />
     </>
   );

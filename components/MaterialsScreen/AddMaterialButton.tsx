@@ -29,7 +29,11 @@ export default function AddMaterialButton({ kind }: { kind: MaterialKind }) {
 
   return (
     <>
-      <FloatingAction label={label} icon="plus" onPress={kind === 'image' ? handleAddPhotos : () => setIsFormOpen(true)} />
+      <FloatingAction
+        label={label}
+        icon="plus"
+        onPress={kind === 'image' ? handleAddPhotos : () => setIsFormOpen(true)}
+      />
       <BottomSheet title={label} isVisible={isFormOpen} onClose={() => setIsFormOpen(false)}>
         <Form onSaved={() => setIsFormOpen(false)} />
       </BottomSheet>

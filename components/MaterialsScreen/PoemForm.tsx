@@ -15,7 +15,11 @@ export default function PoemForm({ onSaved }: { onSaved: () => void }) {
   const { draft, updateDraft, resetDraft } = useDraft('poem', INITIAL_DRAFT);
 
   async function handleSave() {
-    const poem = { title: draft.title.trim(), author: draft.author.trim(), text: draft.text.trim() };
+    const poem = {
+      title: draft.title.trim(),
+      author: draft.author.trim(),
+      text: draft.text.trim(),
+    };
     await dispatch(addMaterial({ kind: 'poem', ...poem })).unwrap();
     resetDraft();
     onSaved();
@@ -23,9 +27,24 @@ export default function PoemForm({ onSaved }: { onSaved: () => void }) {
 
   return (
     <>
-      <TextField label={t('materials.poems.title')} value={draft.title} onChangeText={(title) => updateDraft({ title })} maxLength={MAX_NAME_LENGTH} />
-      <TextField label={t('materials.poems.author')} value={draft.author} onChangeText={(author) => updateDraft({ author })} maxLength={MAX_NAME_LENGTH} />
-      <TextField label={t('materials.poems.text')} value={draft.text} onChangeText={(text) => updateDraft({ text })} multiline />
+      <TextField
+        label={t('materials.poems.title')}
+        value={draft.title}
+        onChangeText={(title) => updateDraft({ title })}
+        maxLength={MAX_NAME_LENGTH}
+      />
+      <TextField
+        label={t('materials.poems.author')}
+        value={draft.author}
+        onChangeText={(author) => updateDraft({ author })}
+        maxLength={MAX_NAME_LENGTH}
+      />
+      <TextField
+        label={t('materials.poems.text')}
+        value={draft.text}
+        onChangeText={(text) => updateDraft({ text })}
+        multiline
+      />
       <Button label={t('common.save')} isDisabled={draft.text.trim() === ''} onPress={handleSave} />
     </>
   );

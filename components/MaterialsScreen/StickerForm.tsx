@@ -28,7 +28,9 @@ export default function StickerForm({ onSaved }: { onSaved: () => void }) {
       <TextField
         label={t('materials.stickers.emoji')}
         hint={t('materials.stickers.emojiHint')}
-        error={text !== '' && stickers.length === 0 ? t('materials.stickers.emojiRequired') : undefined}
+        error={
+          text !== '' && stickers.length === 0 ? t('materials.stickers.emojiRequired') : undefined
+        }
         value={text}
         onChangeText={setText}
         maxLength={MAX_TEXT_LENGTH}

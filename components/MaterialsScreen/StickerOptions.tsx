@@ -26,7 +26,13 @@ export default function StickerOptions({ grid, onChange }: StickerOptionsProps) 
         value={grid.columnCount}
         onChange={(columnCount) => onChange({ columnCount })}
       />
-      <Stepper label={t('materials.stickers.rows')} value={grid.rowCount} min={1} max={MAX_ROW_COUNT} onChange={(rowCount) => onChange({ rowCount })} />
+      <Stepper
+        label={t('materials.stickers.rows')}
+        value={grid.rowCount}
+        min={1}
+        max={MAX_ROW_COUNT}
+        onChange={(rowCount) => onChange({ rowCount })}
+      />
     </Card>
   );
 }

@@ -18,10 +18,14 @@ export default function QuestionAnswer({ question }: { question: WrongQuestion }
         <AppText color={colors.secondaryText}>{t('mistakes.detail.noAnswer')}</AppText>
       )}
       {answerText !== null && <QuestionText text={answerText} format={answerFormat} />}
-      {answerPhotoPath !== null && <StoredImage path={answerPhotoPath} label={t('mistakes.detail.answerPhoto')} />}
+      {answerPhotoPath !== null && (
+        <StoredImage path={answerPhotoPath} label={t('mistakes.detail.answerPhoto')} />
+      )}
       {analysisText !== null && (
         <>
-          <AppText variant="secondary" style={styles.analysisLabel}>{t('mistakes.analysis')}</AppText>
+          <AppText variant="secondary" style={styles.analysisLabel}>
+            {t('mistakes.analysis')}
+          </AppText>
           <QuestionText text={analysisText} format="latex" />
         </>
       )}
@@ -30,6 +34,11 @@ export default function QuestionAnswer({ question }: { question: WrongQuestion }
 }
 
 const styles = StyleSheet.create({
-  answer: { gap: spacing.xs, padding: spacing.md, borderRadius: radii.field, backgroundColor: colors.mutedSurface },
+  answer: {
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.field,
+    backgroundColor: colors.mutedSurface,
+  },
   analysisLabel: { marginTop: spacing.xs },
 });

@@ -18,14 +18,25 @@ interface QuestionHeaderProps {
 }
 
 /** The first row of a question's card: subject, caption and mastery. */
-export default function QuestionHeader({ question: { subject, mastery }, caption, isSelected }: QuestionHeaderProps) {
+export default function QuestionHeader({
+  question: { subject, mastery },
+  caption,
+  isSelected,
+}: QuestionHeaderProps) {
   const { t } = useTranslation();
   return (
     <View style={layout.row}>
       {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
       <Tag label={t(`common.subjects.${subject}`)} tone={SUBJECT_TONES[subject]} />
-      <AppText variant="secondary" style={layout.fill}>{caption}</AppText>
-      <View accessible role="img" aria-label={t('mistakes.masteryLevel', { mastery })} style={styles.meter}>
+      <AppText variant="secondary" style={layout.fill}>
+        {caption}
+      </AppText>
+      <View
+        accessible
+        role="img"
+        aria-label={t('mistakes.masteryLevel', { mastery })}
+        style={styles.meter}
+      >
         {Array.from({ length: MAX_MASTERY }, (_, index) => (
           <View key={index} style={[styles.segment, index < mastery && styles.filledSegment]} />
         ))}

@@ -29,18 +29,28 @@ export default function QuestionDetail({ question }: QuestionProps) {
 
   const footer = (
     <QuestionActions ids={[id]} onDeleted={navigateBack}>
-      <Button label={t('common.edit')} variant="secondary" onPress={() => router.navigate(`/mistake/${id}/edit`)} style={layout.fill} />
+      <Button
+        label={t('common.edit')}
+        variant="secondary"
+        onPress={() => router.navigate(`/mistake/${id}/edit`)}
+        style={layout.fill}
+      />
     </QuestionActions>
   );
 
   return (
     <Screen title={t('mistakes.detail.title')} footer={footer}>
       <Card>
-        <QuestionHeader question={question} caption={`${t('common.gradeName', { grade })} · ${t(`mistakes.reasons.${reason}`)}`} />
+        <QuestionHeader
+          question={question}
+          caption={`${t('common.gradeName', { grade })} · ${t(`mistakes.reasons.${reason}`)}`}
+        />
         <CleanCopy question={question} />
         <View style={layout.wrappingRow}>
           <DueLabel nextReviewAt={question.nextReviewAt} today={today} />
-          {question.tags.map((tag) => <Tag key={tag} label={tag} />)}
+          {question.tags.map((tag) => (
+            <Tag key={tag} label={tag} />
+          ))}
         </View>
         <QuestionAnswer question={question} />
         <AnswerActions question={question} />

@@ -17,17 +17,27 @@ export interface QuestionProps {
 }
 
 /** Loads the question of the route's `id` parameter, and renders `screen` with it. */
-export default function QuestionRoute({ screen: QuestionScreen }: { screen: ComponentType<QuestionProps> }) {
+export default function QuestionRoute({
+  screen: QuestionScreen,
+}: {
+  screen: ComponentType<QuestionProps>;
+}) {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useNotebookQuery(useCallback((database: AppDatabase) => getQuestions(database, [id]), [id]));
+  const query = useNotebookQuery(
+    useCallback((database: AppDatabase) => getQuestions(database, [id]), [id]),
+  );
   const question = query.value?.at(0);
 
   if (question) return <QuestionScreen key={question.id} question={question} />;
   return (
     <Screen title={t('mistakes.detail.title')}>
       {query.value ? (
-        <EmptyState icon="notebook-remove-outline" title={t('mistakes.detail.missingTitle')} message={t('mistakes.detail.missingMessage')}>
+        <EmptyState
+          icon="notebook-remove-outline"
+          title={t('mistakes.detail.missingTitle')}
+          message={t('mistakes.detail.missingMessage')}
+        >
           <Button label={t('common.notFound.action')} onPress={navigateBack} />
         </EmptyState>
       ) : (

@@ -46,7 +46,12 @@ export default function QuestionSearch({ question }: QuestionProps) {
   }
 
   const footer = isEditing ? (
-    <Button label={t('mistakes.search.submit')} icon="magnify" isDisabled={text.trim() === ''} onPress={handleSearch} />
+    <Button
+      label={t('mistakes.search.submit')}
+      icon="magnify"
+      isDisabled={text.trim() === ''}
+      onPress={handleSearch}
+    />
   ) : (
     <Button
       label={t('mistakes.search.useMatch')}
@@ -59,7 +64,13 @@ export default function QuestionSearch({ question }: QuestionProps) {
     <Screen title={t('mistakes.detail.searchAgain')} footer={footer}>
       <Card>
         {isEditing ? (
-          <TextField label={t('mistakes.search.text')} value={text} onChangeText={setText} multiline autoFocus />
+          <TextField
+            label={t('mistakes.search.text')}
+            value={text}
+            onChangeText={setText}
+            multiline
+            autoFocus
+          />
         ) : (
           <QuestionText text={text} format={question.textFormat} numberOfLines={4} />
         )}
@@ -67,9 +78,18 @@ export default function QuestionSearch({ question }: QuestionProps) {
       {!isEditing && (
         <>
           <SectionHeader title={t('mistakes.search.matches')}>
-            <Button label={t('mistakes.search.editText')} variant="text" isCompact onPress={handleEdit} />
+            <Button
+              label={t('mistakes.search.editText')}
+              variant="text"
+              isCompact
+              onPress={handleEdit}
+            />
           </SectionHeader>
-          <MatchResults query={{ q: text, grade: question.grade }} selectedMatch={selectedMatch} onSelect={setSelectedMatch} />
+          <MatchResults
+            query={{ q: text, grade: question.grade }}
+            selectedMatch={selectedMatch}
+            onSelect={setSelectedMatch}
+          />
         </>
       )}
       <ConfirmSheet

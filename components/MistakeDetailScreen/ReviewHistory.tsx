@@ -24,16 +24,24 @@ function HistoryRow({ event, timestamp }: { event: keyof typeof EVENT_ICONS; tim
   return (
     <View accessible style={layout.row}>
       <Icon {...EVENT_ICONS[event]} size={20} />
-      <AppText style={layout.fill}>{t(event === 'added' ? 'mistakes.detail.added' : `review.results.${event}`)}</AppText>
+      <AppText style={layout.fill}>
+        {t(event === 'added' ? 'mistakes.detail.added' : `review.results.${event}`)}
+      </AppText>
       <AppText variant="secondary">
-        {new Date(timestamp).toLocaleDateString(i18n.language, { year: 'numeric', month: 'short', day: 'numeric' })}
+        {new Date(timestamp).toLocaleDateString(i18n.language, {
+          year: 'numeric',
+          month: 'short',
+          day: 'numeric',
+        })}
       </AppText>
     </View>
   );
 }
 
 export default function ReviewHistory({ question: { id, createdAt } }: QuestionProps) {
-  const query = useNotebookQuery(useCallback((database: AppDatabase) => listReviews(database, id), [id]));
+  const query = useNotebookQuery(
+    useCallback((database: AppDatabase) => listReviews(database, id), [id]),
+  );
   if (!query.value) return <QueryStatus query={query} />;
   return (
     <Card>

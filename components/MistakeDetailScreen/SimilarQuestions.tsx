@@ -19,12 +19,18 @@ import type { QuestionProps } from './QuestionRoute';
 export default function SimilarQuestions({ question }: QuestionProps) {
   const { t } = useTranslation();
   const { previewMatches } = usePrintQuestions();
-  const search = useMatchSearch({ q: question.text, subject: question.subject, grade: question.grade });
+  const search = useMatchSearch({
+    q: question.text,
+    subject: question.subject,
+    grade: question.grade,
+  });
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   // A question that lacks its figure cannot be solved.
-  const matches = search.matches.filter((match) => match.id !== question.bankQuestionId && !match.figureIsMissing);
+  const matches = search.matches.filter(
+    (match) => match.id !== question.bankQuestionId && !match.figureIsMissing,
+  );
   const selectedMatches = matches.filter((match) => !excludedIds.includes(match.id));
 
   const footer = matches.length > 0 && (

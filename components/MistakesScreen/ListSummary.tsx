@@ -38,8 +38,14 @@ export default function ListSummary({ list }: { list: QuestionListState }) {
           onPress={() => list.updateFilter({ isDueOnly: !filter.isDueOnly })}
           style={styles.dueFilter}
         >
-          <Icon name={filter.isDueOnly ? 'checkbox-marked' : 'checkbox-blank-outline'} size={18} color={colors.successText} />
-          <AppText variant="label" color={colors.successText}>{t('mistakes.list.dueOnly')}</AppText>
+          <Icon
+            name={filter.isDueOnly ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            size={18}
+            color={colors.successText}
+          />
+          <AppText variant="label" color={colors.successText}>
+            {t('mistakes.list.dueOnly')}
+          </AppText>
         </HapticPressable>
       )}
       <Button
@@ -53,5 +59,11 @@ export default function ListSummary({ list }: { list: QuestionListState }) {
 }
 
 const styles = StyleSheet.create({
-  dueFilter: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
+  dueFilter: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
 });

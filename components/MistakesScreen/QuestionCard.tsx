@@ -37,7 +37,11 @@ function QuestionCard({ question, today, isSelected, onToggle }: QuestionCardPro
       onLongPress={() => onToggle(id)}
       style={styles.card}
     >
-      <QuestionHeader question={question} caption={t(`mistakes.reasons.${question.reason}`)} isSelected={isSelected} />
+      <QuestionHeader
+        question={question}
+        caption={t(`mistakes.reasons.${question.reason}`)}
+        isSelected={isSelected}
+      />
       {question.cleanCopySource === 'photo' && thumbnailPath !== null ? (
         <Image
           source={fileStore.getUri(thumbnailPath)}

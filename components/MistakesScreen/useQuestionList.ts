@@ -1,6 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import { countQuestions, listQuestionIds, listQuestionPage, QUESTION_PAGE_SIZE } from '@/db/questionList';
+import {
+  countQuestions,
+  listQuestionIds,
+  listQuestionPage,
+  QUESTION_PAGE_SIZE,
+} from '@/db/questionList';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useNotebookSource } from '@/hooks/useNotebookQuery';
 import { EMPTY_QUESTION_FILTER, type QuestionFilter } from '@/types/mistake';
@@ -19,14 +24,21 @@ export function useQuestionList() {
 
   // Scrolling reads only the new page; a write or a new filter discards the cache.
   const loadPage = useMemo(
-    () => memoizeFunction((pageIndex: number) => listQuestionPage(source.database, filter, source.today, pageIndex)),
+    () =>
+      memoizeFunction((pageIndex: number) =>
+        listQuestionPage(source.database, filter, source.today, pageIndex),
+      ),
     [source, filter],
   );
   const loadQuestions = useCallback(async () => {
-    const pages = await Promise.all(Array.from({ length: pageCount }, (_, index) => loadPage(index)));
+    const pages = await Promise.all(
+      Array.from({ length: pageCount }, (_, index) => loadPage(index)),
+    );
     const questions = pages.flat();
     const isComplete = questions.length < pageCount * QUESTION_PAGE_SIZE;
-    const matchCount = isComplete ? questions.length : await countQuestions(source.database, filter, source.today);
+    const matchCount = isComplete
+      ? questions.length
+      : await countQuestions(source.database, filter, source.today);
     return { questions, matchCount };
   }, [source, filter, loadPage, pageCount]);
   const query = useAsyncValue(loadQuestions);

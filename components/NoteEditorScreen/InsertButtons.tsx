@@ -43,11 +43,32 @@ export default function InsertButtons({ editor }: { editor: NoteEditorState }) {
   return (
     <>
       <View style={layout.wrappingRow}>
-        <Button {...buttonProps} label={t('notes.text')} accessibilityLabel={t('notes.addText')} icon="text-box-plus-outline" onPress={() => editor.addBlocks([createTextBlock(editor.note.font)])} />
-        <Button {...buttonProps} label={t('notes.picture')} accessibilityLabel={t('notes.addPicture')} icon="image-plus" onPress={handleAddPhotos} />
-        <Button {...buttonProps} label={t('notes.library')} icon="sticker-plus-outline" onPress={handleOpenLibrary} />
+        <Button
+          {...buttonProps}
+          label={t('notes.text')}
+          accessibilityLabel={t('notes.addText')}
+          icon="text-box-plus-outline"
+          onPress={() => editor.addBlocks([createTextBlock(editor.note.font)])}
+        />
+        <Button
+          {...buttonProps}
+          label={t('notes.picture')}
+          accessibilityLabel={t('notes.addPicture')}
+          icon="image-plus"
+          onPress={handleAddPhotos}
+        />
+        <Button
+          {...buttonProps}
+          label={t('notes.library')}
+          icon="sticker-plus-outline"
+          onPress={handleOpenLibrary}
+        />
       </View>
-      <BottomSheet title={t('materials.title')} isVisible={isLibraryOpen} onClose={() => setIsLibraryOpen(false)}>
+      <BottomSheet
+        title={t('materials.title')}
+        isVisible={isLibraryOpen}
+        onClose={() => setIsLibraryOpen(false)}
+      >
         <MaterialBrowser kind={kind} onChangeKind={setKind} onSelect={insertMaterial} />
       </BottomSheet>
     </>

@@ -49,7 +49,11 @@ export default function NoteBlockView({ block, editor, pointsPerDot }: NoteBlock
     <HapticPressable
       aria-label={block.type === 'image' ? t('notes.picture') : block.emoji}
       onPress={handlePress}
-      style={{ minHeight: MIN_TOUCH_SIZE, alignItems: FLEX_ALIGNMENTS[block.align], paddingVertical: 4 }}
+      style={{
+        minHeight: MIN_TOUCH_SIZE,
+        alignItems: FLEX_ALIGNMENTS[block.align],
+        paddingVertical: 4,
+      }}
     >
       {block.type === 'image' ? (
         <Image

@@ -38,7 +38,10 @@ export default function NoteContent({ editor }: { editor: NoteEditorState }) {
         />
       </View>
       {note.blocks.map((block) => (
-        <View key={block.id} style={[styles.block, block === editor.selectedBlock && styles.selectedBlock]}>
+        <View
+          key={block.id}
+          style={[styles.block, block === editor.selectedBlock && styles.selectedBlock]}
+        >
           <NoteBlockView block={block} editor={editor} pointsPerDot={pointsPerDot} />
         </View>
       ))}
@@ -48,7 +51,17 @@ export default function NoteContent({ editor }: { editor: NoteEditorState }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.sm, backgroundColor: colors.surface },
-  title: { marginHorizontal: spacing.sm, marginBottom: spacing.sm, borderBottomWidth: 1, borderColor: colors.border },
-  block: { paddingHorizontal: spacing.sm, borderWidth: 1, borderColor: 'transparent', borderRadius: radii.field },
+  title: {
+    marginHorizontal: spacing.sm,
+    marginBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  block: {
+    paddingHorizontal: spacing.sm,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radii.field,
+  },
   selectedBlock: { borderColor: colors.success },
 });

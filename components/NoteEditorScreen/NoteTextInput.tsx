@@ -21,7 +21,11 @@ export default function NoteTextInput({ format, pointsPerDot, ...inputProps }: N
       style={[
         styles.input,
         format.isBold && inputProps.value !== '' && styles.bold,
-        { fontFamily: getFontFamily(format.font), fontSize: format.size * pointsPerDot, textAlign: format.align },
+        {
+          fontFamily: getFontFamily(format.font),
+          fontSize: format.size * pointsPerDot,
+          textAlign: format.align,
+        },
       ]}
     />
   );
@@ -36,5 +40,9 @@ const styles = StyleSheet.create({
     textAlignVertical: 'top',
   },
   // The print fonts have one weight, and Android replaces the font when given a `fontWeight`.
-  bold: { textShadowColor: colors.headingText, textShadowOffset: { width: 0.8, height: 0 }, textShadowRadius: 0.1 },
+  bold: {
+    textShadowColor: colors.headingText,
+    textShadowOffset: { width: 0.8, height: 0 },
+    textShadowRadius: 0.1,
+  },
 });

@@ -23,18 +23,32 @@ function NoteCard({ note, onDelete }: NoteCardProps) {
   const isUnsaved = useAppSelector((state) => state.notes.unsavedIds.includes(note.id));
   const title = getNoteTitle(note, t);
   const excerpt = getNoteExcerpt(note, t);
-  const editDate = new Date(note.updatedAt).toLocaleDateString(i18n.language, { year: 'numeric', month: 'short', day: 'numeric' });
+  const editDate = new Date(note.updatedAt).toLocaleDateString(i18n.language, {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+  });
 
   return (
     <Card style={styles.card}>
-      <HapticPressable onPress={() => router.navigate(`/tools/notes/${note.id}`)} style={styles.summary}>
-        <AppText variant="heading" numberOfLines={1}>{title}</AppText>
+      <HapticPressable
+        onPress={() => router.navigate(`/tools/notes/${note.id}`)}
+        style={styles.summary}
+      >
+        <AppText variant="heading" numberOfLines={1}>
+          {title}
+        </AppText>
         {excerpt !== '' && <AppText numberOfLines={2}>{excerpt}</AppText>}
         <AppText variant="secondary" color={isUnsaved ? colors.actionText : undefined}>
           {isUnsaved ? t('notes.unsaved') : editDate}
         </AppText>
       </HapticPressable>
-      <IconButton icon="trash-can-outline" label={t('notes.deleteNote', { title })} color={colors.secondaryText} onPress={() => onDelete(note)} />
+      <IconButton
+        icon="trash-can-outline"
+        label={t('notes.deleteNote', { title })}
+        color={colors.secondaryText}
+        onPress={() => onDelete(note)}
+      />
     </Card>
   );
 }

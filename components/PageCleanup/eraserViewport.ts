@@ -9,7 +9,9 @@ type Size = Pick<Box, 'width' | 'height'>;
 
 /** Centres a side that fits in the view, and keeps a longer one covering it. */
 function constrainOffset(offset: number, length: number, viewLength: number): number {
-  return length <= viewLength ? (viewLength - length) / 2 : clampNumber(offset, viewLength - length, 0);
+  return length <= viewLength
+    ? (viewLength - length) / 2
+    : clampNumber(offset, viewLength - length, 0);
 }
 
 /** Returns the frame in which the whole crop is visible. */

@@ -12,17 +12,25 @@ import BarChart from './BarChart';
 import ChartCard from './ChartCard';
 import MasteryChart from './MasteryChart';
 
-const REASON_TONES: Record<MistakeReason, Tone> = { careless: 'amber', concept: 'blue', unknown: 'gray' };
+const REASON_TONES: Record<MistakeReason, Tone> = {
+  careless: 'amber',
+  concept: 'blue',
+  unknown: 'gray',
+};
 
 export default function AnalysisCharts() {
   const { t } = useTranslation();
   const query = useNotebookQuery(getMistakeAnalysis);
   if (!query.value) return <QueryStatus query={query} />;
 
-  const { questionCount, masteredCount, masteryHistory, subjectCounts, reasonCounts, weakestTags } = query.value;
+  const { questionCount, masteredCount, masteryHistory, subjectCounts, reasonCounts, weakestTags } =
+    query.value;
   return (
     <>
-      <ChartCard title={t('review.masteryChart.title')} caption={t('review.masteryChart.masteredCount', { masteredCount, questionCount })}>
+      <ChartCard
+        title={t('review.masteryChart.title')}
+        caption={t('review.masteryChart.masteredCount', { masteredCount, questionCount })}
+      >
         <MasteryChart history={masteryHistory} />
       </ChartCard>
       <ChartCard title={t('review.bySubject')}>
@@ -46,7 +54,11 @@ export default function AnalysisCharts() {
       {weakestTags.length > 0 && (
         <ChartCard title={t('review.weakestTags')} caption={t('review.weakestTagsHint')}>
           <BarChart
-            bars={weakestTags.map(({ tag, averageMastery }) => ({ label: tag, value: averageMastery, tone: 'green' }))}
+            bars={weakestTags.map(({ tag, averageMastery }) => ({
+              label: tag,
+              value: averageMastery,
+              tone: 'green',
+            }))}
             maxValue={MAX_MASTERY}
             fractionDigitCount={1}
           />

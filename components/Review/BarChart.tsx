@@ -22,12 +22,27 @@ export default function BarChart({
   return bars.map(({ label, value, tone }) => {
     const valueText = value.toFixed(fractionDigitCount);
     return (
-      <View key={label} accessible role="img" aria-label={t('review.chartValue', { label, value: valueText })} style={layout.row}>
-        <AppText variant="secondary" numberOfLines={2} style={styles.label}>{label}</AppText>
+      <View
+        key={label}
+        accessible
+        role="img"
+        aria-label={t('review.chartValue', { label, value: valueText })}
+        style={layout.row}
+      >
+        <AppText variant="secondary" numberOfLines={2} style={styles.label}>
+          {label}
+        </AppText>
         <View style={styles.track}>
-          <View style={[styles.bar, { width: `${(100 * value) / maxValue}%`, backgroundColor: tones[tone].text }]} />
+          <View
+            style={[
+              styles.bar,
+              { width: `${(100 * value) / maxValue}%`, backgroundColor: tones[tone].text },
+            ]}
+          />
         </View>
-        <AppText variant="secondary" style={styles.value}>{valueText}</AppText>
+        <AppText variant="secondary" style={styles.value}>
+          {valueText}
+        </AppText>
       </View>
     );
   });

@@ -15,7 +15,9 @@ export default function ChartCard({ title, caption, children }: ChartCardProps) 
   return (
     <Card style={styles.card}>
       <View style={[layout.wrappingRow, styles.header]}>
-        <AppText role="heading" variant="heading">{title}</AppText>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
         {caption !== undefined && <AppText variant="secondary">{caption}</AppText>}
       </View>
       {children}

@@ -25,23 +25,46 @@ export default function MasteryChart({ history }: { history: MasteryDay[] }) {
   const yPositions = values.map((value) => BOTTOM - ((BOTTOM - TOP) * value) / maxValue);
   const points = yPositions.map((y, index) => `${(right * index) / lastIndex},${y}`).join(' ');
 
-  const firstDate = parseISO(history[0].date).toLocaleDateString(i18n.language, { month: 'short', day: 'numeric' });
+  const firstDate = parseISO(history[0].date).toLocaleDateString(i18n.language, {
+    month: 'short',
+    day: 'numeric',
+  });
   const firstLabel = t('review.masteryChart.points', { date: firstDate, count: values[0] });
-  const lastLabel = t('review.masteryChart.points', { date: t('review.masteryChart.today'), count: values[lastIndex] });
+  const lastLabel = t('review.masteryChart.points', {
+    date: t('review.masteryChart.today'),
+    count: values[lastIndex],
+  });
 
   return (
-    <View accessible role="img" aria-label={`${firstLabel}, ${lastLabel}`} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      accessible
+      role="img"
+      aria-label={`${firstLabel}, ${lastLabel}`}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       <Svg width="100%" height={CHART_HEIGHT}>
         {[TOP, CHART_HEIGHT / 2, BOTTOM].map((y) => (
           <Line key={y} x1={0} x2={right} y1={y} y2={y} stroke={colors.border} />
         ))}
-        <Polygon points={`0,${BOTTOM} ${points} ${right},${BOTTOM}`} fill={colors.success} fillOpacity={0.16} />
-        <Polyline points={points} fill="none" stroke={colors.success} strokeWidth={3} strokeLinejoin="round" />
+        <Polygon
+          points={`0,${BOTTOM} ${points} ${right},${BOTTOM}`}
+          fill={colors.success}
+          fillOpacity={0.16}
+        />
+        <Polyline
+          points={points}
+          fill="none"
+          stroke={colors.success}
+          strokeWidth={3}
+          strokeLinejoin="round"
+        />
         <Circle cx={right} cy={yPositions[lastIndex]} r={MARKER_RADIUS} fill={colors.successText} />
       </Svg>
       <View style={styles.axis}>
         <AppText variant="secondary">{firstLabel}</AppText>
-        <AppText variant="secondary" color={colors.successText}>{lastLabel}</AppText>
+        <AppText variant="secondary" color={colors.successText}>
+          {lastLabel}
+        </AppText>
       </View>
     </View>
   );

@@ -38,7 +38,9 @@ export default function ReviewActions({ plan: { dueCount, undoableLogId } }: { p
       )}
       {dueCount > 0 && (
         <Button
-          label={t('review.printDue', { questionCount: Math.min(dueCount, MAX_PRINTED_QUESTION_COUNT) })}
+          label={t('review.printDue', {
+            questionCount: Math.min(dueCount, MAX_PRINTED_QUESTION_COUNT),
+          })}
           icon="printer-outline"
           variant="secondary"
           isCompact

@@ -20,10 +20,24 @@ export default function UpcomingChart({ days }: { days: UpcomingDay[] }) {
         {days.map(({ date, dueCount }) => {
           const label = weekdayFormat.format(parseISO(date));
           return (
-            <View key={date} accessible role="img" aria-label={t('review.chartValue', { label, value: dueCount })} style={styles.day}>
+            <View
+              key={date}
+              accessible
+              role="img"
+              aria-label={t('review.chartValue', { label, value: dueCount })}
+              style={styles.day}
+            >
               <AppText variant="caption">{dueCount}</AppText>
-              <View style={[styles.bar, dueCount > 0 && styles.filledBar, { height: (MAX_BAR_HEIGHT * dueCount) / maxDueCount }]} />
-              <AppText variant="secondary" numberOfLines={1}>{label}</AppText>
+              <View
+                style={[
+                  styles.bar,
+                  dueCount > 0 && styles.filledBar,
+                  { height: (MAX_BAR_HEIGHT * dueCount) / maxDueCount },
+                ]}
+              />
+              <AppText variant="secondary" numberOfLines={1}>
+                {label}
+              </AppText>
             </View>
           );
         })}

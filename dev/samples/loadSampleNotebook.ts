@@ -38,7 +38,8 @@ function getPastTimestamp(ageInDays: number): number {
 
 /** Fills an empty notebook with a month of questions and reviews. */
 export async function loadSampleNotebook({ database, fileStore }: AppServices): Promise<void> {
-  if ((await database.runTransaction((transaction) => transaction.$count(wrongQuestions))) > 0) return;
+  if ((await database.runTransaction((transaction) => transaction.$count(wrongQuestions))) > 0)
+    return;
 
   await fileStore.writeFile(SAMPLE_PHOTO_PATH, await drawSamplePhoto());
   for (const { creationAge, forgotAge, rememberedAges, ...fields } of SAMPLE_QUESTIONS) {

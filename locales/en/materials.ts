@@ -13,12 +13,22 @@ export default {
   images: {
     label: 'Image {{position}}',
     emptyTitle: 'Keep your favourite images',
-    emptyMessage: 'Add photos to your library, or save any strip from Print Preview to use it again.',
+    emptyMessage:
+      'Add photos to your library, or save any strip from Print Preview to use it again.',
   },
   stickers: {
     saved: 'My stickers',
     category: 'Category',
-    categories: { faces: 'Faces', animals: 'Animals', nature: 'Nature', food: 'Food', school: 'School', party: 'Party', hobbies: 'Hobbies', travel: 'Travel' },
+    categories: {
+      faces: 'Faces',
+      animals: 'Animals',
+      nature: 'Nature',
+      food: 'Food',
+      school: 'School',
+      party: 'Party',
+      hobbies: 'Hobbies',
+      travel: 'Travel',
+    },
     size: 'Size',
     sizes: { small: 'Small', medium: 'Medium', large: 'Large' },
     rows: 'Rows',

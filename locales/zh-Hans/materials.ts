@@ -18,7 +18,16 @@ export default {
   stickers: {
     saved: '我的贴纸',
     category: '分类',
-    categories: { faces: '表情', animals: '动物', nature: '自然', food: '美食', school: '学习', party: '节日', hobbies: '爱好', travel: '旅行' },
+    categories: {
+      faces: '表情',
+      animals: '动物',
+      nature: '自然',
+      food: '美食',
+      school: '学习',
+      party: '节日',
+      hobbies: '爱好',
+      travel: '旅行',
+    },
     size: '大小',
     sizes: { small: '小', medium: '中', large: '大' },
     rows: '行数',

@@ -43,7 +43,8 @@ export function createFormulaPainter(
   const marks = piece.marks.map((mark) => ({
     clip: mark.clip,
     matrix: toSkiaMatrix(mark.transform),
-    paintContent: mark.type === 'path' ? createPathPainter(mark) : createTextPainter(scope, mark, style),
+    paintContent:
+      mark.type === 'path' ? createPathPainter(mark) : createTextPainter(scope, mark, style),
   }));
   return (canvas) => {
     for (const { clip, matrix, paintContent } of marks) {

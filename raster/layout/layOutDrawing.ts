@@ -74,5 +74,9 @@ export async function layOutDrawing(
     await scope.yieldIfDue();
     painters.push(await createShapePainter(scope, shape));
   }
-  return createLayout(height, (canvas) => painters.forEach((paintContent) => paintContent(canvas)), ditherStyle);
+  return createLayout(
+    height,
+    (canvas) => painters.forEach((paintContent) => paintContent(canvas)),
+    ditherStyle,
+  );
 }

@@ -61,5 +61,9 @@ export async function layOutImage(
   const x = getAlignmentOffset(align, contentWidth - width);
   const paintPicture = await createPicturePainter(scope, block, { x, y: 0, width, height });
   const isDithered = block.binarizationMode === 'dither';
-  return createLayout(height, paintPicture, isDithered ? (block.ditherStyle ?? 'floydSteinberg') : 'none');
+  return createLayout(
+    height,
+    paintPicture,
+    isDithered ? (block.ditherStyle ?? 'floydSteinberg') : 'none',
+  );
 }

@@ -22,5 +22,7 @@ export default function NoteEditorRoute() {
       </Screen>
     );
   }
-  return <NoteEditor key={id} initialNote={notes.find((note) => note.id === id) ?? createNote(id)} />;
+  return (
+    <NoteEditor key={id} initialNote={notes.find((note) => note.id === id) ?? createNote(id)} />
+  );
 }

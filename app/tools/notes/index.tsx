@@ -28,7 +28,12 @@ export default function NotesRoute() {
   const [noteToDelete, setNoteToDelete] = useState<Note | null>(null);
 
   const emptyState = (
-    <EmptyState icon="note-edit-outline" tone="coral" title={t('notes.emptyTitle')} message={t('notes.emptyMessage')}>
+    <EmptyState
+      icon="note-edit-outline"
+      tone="coral"
+      title={t('notes.emptyTitle')}
+      message={t('notes.emptyMessage')}
+    >
       <Button label={t('notes.newNote')} icon="plus" onPress={openNewNote} />
     </EmptyState>
   );
@@ -41,7 +46,9 @@ export default function NotesRoute() {
         ListEmptyComponent={notes ? emptyState : <QueryStatus query={query} />}
         contentContainerStyle={[layout.screenContent, layout.floatingActionInset]}
       />
-      {notes && notes.length > 0 && <FloatingAction label={t('notes.newNote')} icon="plus" onPress={openNewNote} />}
+      {notes && notes.length > 0 && (
+        <FloatingAction label={t('notes.newNote')} icon="plus" onPress={openNewNote} />
+      )}
       <ConfirmSheet
         title={t('notes.deleteTitle')}
         message={t('notes.deleteMessage')}

@@ -27,7 +27,11 @@ function getLocalBounds(cluster: Cluster, x: number, glyphHeight: number): Bound
     return isAnswerBlank ? { ...cluster, top: cluster.bottom - 0.8 * glyphHeight } : cluster;
   }
   const { left, right } = uniteBounds(glyphs);
-  const position = { ...cluster, left: clampNumber(x, left, right), right: clampNumber(x, left, right) };
+  const position = {
+    ...cluster,
+    left: clampNumber(x, left, right),
+    right: clampNumber(x, left, right),
+  };
   return uniteBounds(
     glyphs.filter((component) => {
       const isBracket = getHeight(component) > 2.2 * glyphHeight;
