@@ -44,6 +44,14 @@ test.each([
   expect(await getReviewPlan(database, TODAY)).toMatchObject({ streakDayCount });
 });
 
+test('a day with nothing due does not break the streak', async () => {
+  const database = await createScheduledNotebook(['2026-12-30']);
+  for (const date of ['2026-12-30', '2026-12-31', TODAY])
+    await insertReview(database, 'q0', 'remembered', getNoonTimestamp(date));
+
+  expect(await getReviewPlan(database, TODAY)).toMatchObject({ streakDayCount: 3 });
+});
+
 test('a review of an earlier day cannot be undone', async () => {
   const database = await createTestNotebook([{}]);
   await insertReview(database, 'q0', 'forgot', getNoonTimestamp('2027-01-01'));

@@ -1,4 +1,4 @@
-import { between, count, desc, eq, lte, sql } from 'drizzle-orm';
+import { between, count, desc, eq, lte, min, sql } from 'drizzle-orm';
 
 import { addLocalDays } from '@/utils/localDate';
 
@@ -29,18 +29,33 @@ export interface ReviewPlan extends ReviewSummary {
   upcomingDays: UpcomingDay[];
 }
 
-/** Counts consecutive days with a review. Today does not break the streak until it is over. */
+/**
+ * Counts the days with a review since the last missed day. A day is missed when it ends with a
+ * question due and no review, so a day with nothing due does not break the streak.
+ */
 async function countStreakDays(transaction: Transaction, today: string): Promise<number> {
-  const [[dayCount]] = await transaction.values<[number]>(sql`
-    with recursive streak(day) as (
-      select ${today}
-      union all
-      select date(day, '-1 day') from streak
-      where exists (select 1 from ${reviewLogs} where ${reviewLogs.reviewDate} = date(day, '-1 day'))
-    )
-    select count(*) from streak
-    where exists (select 1 from ${reviewLogs} where ${reviewLogs.reviewDate} = day)`);
-  return dayCount;
+  const [pending] = await transaction
+    .select({ dueDate: min(wrongQuestions.nextReviewAt) })
+    .from(wrongQuestions);
+  const reviewDays = await transaction
+    .select({
+      date: reviewLogs.reviewDate,
+      dueDate: sql<string>`min(${reviewLogs.previousNextReviewAt})`,
+    })
+    .from(reviewLogs)
+    .groupBy(reviewLogs.reviewDate)
+    .orderBy(desc(reviewLogs.reviewDate));
+
+  let laterDate = today;
+  // The earliest due date among the questions that were still unreviewed when `laterDate` began.
+  let earliestDueDate = pending.dueDate ?? today;
+  for (const [dayCount, { date, dueDate }] of reviewDays.entries()) {
+    const hasGap = addLocalDays(date, 1) < laterDate;
+    if (hasGap && earliestDueDate < laterDate) return dayCount;
+    laterDate = date;
+    if (dueDate < earliestDueDate) earliestDueDate = dueDate;
+  }
+  return reviewDays.length;
 }
 
 async function readSummary(transaction: Transaction, today: string): Promise<ReviewSummary> {

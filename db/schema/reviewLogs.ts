@@ -23,7 +23,11 @@ export const reviewLogs = sqliteTable(
   },
   (table) => [
     index('review_logs_question_id').on(table.questionId),
-    index('review_logs_review_date').on(table.reviewDate, table.masteryChange),
+    index('review_logs_review_date').on(
+      table.reviewDate,
+      table.masteryChange,
+      table.previousNextReviewAt,
+    ),
   ],
 );
 
