@@ -50,9 +50,9 @@ test('acceptance 11: deleting a question with 3 reviews lowers the charts', asyn
   await openNotebookView(app, 'review');
   await expect(app.getControl('Math: 3', 'img')).toBeVisible();
   await expect(app.getText('Today: 21 points')).toBeVisible();
-  // The deleted question had the only review of three days ago.
+  // Of the sample's 20 review days, one had only the deleted question.
   await app.openTab('study');
-  await expect(app.getText('3-day streak')).toBeVisible();
+  await expect(app.getText('19-day streak')).toBeVisible();
 });
 
 test('Undo returns to the reviewed question and restores the due count', async ({ app }) => {
