@@ -7,7 +7,7 @@ import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb';
 
 import { createCanvasKitRasterContext } from '@/dev/createCanvasKitRasterContext';
-import type { RasterContext, SkiaApi } from '@/raster/rasterContext';
+import type { RasterContext, SkiaApi, SkiaEnums } from '@/raster/rasterContext';
 
 const FONT_DIRECTORY = path.join(__dirname, '../assets/generated/fonts');
 
@@ -22,10 +22,12 @@ export async function readNodeBytes(uri: string): Promise<Uint8Array> {
 /** Creates a context with real Skia and the bundled fonts, for Jest and Node scripts. */
 export async function createNodeRasterContext(readBytes = readNodeBytes): Promise<RasterContext> {
   await LoadSkiaWeb();
+  // The CommonJS build ships a second copy of the same typings.
+  const skia = JsiSkApi(CanvasKit) as unknown as SkiaApi;
+  const skiaEnums = enums as unknown as SkiaEnums;
   return createCanvasKitRasterContext({
-    // The CommonJS build ships a second copy of the same typings.
-    skia: JsiSkApi(CanvasKit) as unknown as SkiaApi,
-    enums,
+    skia,
+    enums: skiaEnums,
     readBytes,
     readFontBytes: (family) => readNodeBytes(path.join(FONT_DIRECTORY, `${family}.ttf`)),
   });
