@@ -24,11 +24,19 @@ export async function setPrinterTimeScale(
   await app.page.evaluate(applyTimeScale, timeScale);
 }
 
+/** Repeats the tap, because the browser preview can drop one that closely follows start-up. */
+async function openPrinterScreen(app: AppDriver): Promise<void> {
+  await expect(async () => {
+    await getPrinterChip(app).click();
+    await expect(app.page).toHaveURL(/\/printer/, { timeout: 10_000 });
+  }).toPass({ timeout: 45_000 });
+}
+
 /** Connects from any open screen and returns to it. The app reconnects after `openRoute`. */
 export async function connectFakePrinter(app: AppDriver, name = DEFAULT_NAME): Promise<void> {
   await setPrinterTimeScale(app);
   const isOnPrinterScreen = new URL(app.page.url()).pathname === '/printer';
-  if (!isOnPrinterScreen) await getPrinterChip(app).click();
+  if (!isOnPrinterScreen) await openPrinterScreen(app);
   await app.tapControl(app.t('printer.connectDevice', { name }));
   await app.page.waitForFunction(
     (text) => localStorage.getItem('slipwise:savedPrinters')?.includes(text),
